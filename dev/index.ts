@@ -1,0 +1,12 @@
+import '@/platform/polyfills';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+
+import { getDevApiUrl } from './getDevApiUrl';
+
+const services = { apiUrl: getDevApiUrl(), fetch: globalThis.fetch.bind(globalThis) };
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,2 @@
+// Browsers implement Intl and crypto.getRandomValues natively.
+export {};
