@@ -1,0 +1,45 @@
+import Big from 'big.js';
+
+// Every amount is an integer in the currency's minor unit.
+
+/** Rounds half away from zero. */
+export function roundAmount(value: Big): number {
+  // Adding zero turns -0 into 0.
+  return value.round(0, Big.roundHalfUp).toNumber() + 0;
+}
+
+export function multiplyAmount(amount: number, factor: number): number {
+  return roundAmount(new Big(amount).times(factor));
+}
+
+/** Returns `amount` × `numerator` ÷ `denominator`, rounded once. */
+export function prorateAmount(
+  amount: number,
+  numerator: Big.BigSource,
+  denominator: Big.BigSource,
+): number {
+  return roundAmount(new Big(amount).times(numerator).div(denominator));
+}
+
+export function sumAmounts(amounts: readonly number[]): number {
+  return amounts.reduce((sum, amount) => sum + amount, 0);
+}
+
+/** Adds decimal quantities without floating-point error. */
+export function sumQuantities(quantities: readonly number[]): number {
+  return quantities.reduce((sum, qty) => sum.plus(qty), new Big(0)).toNumber() + 0;
+}
+
+/** Returns a plain decimal such as `12.50`. */
+export function toMajorUnits(amount: number, currencyExponent: number): string {
+  return new Big(amount).div(10 ** currencyExponent).toFixed(currencyExponent);
+}
+
+export function toMinorUnits(majorUnits: Big.BigSource, currencyExponent: number): number {
+  return roundAmount(new Big(majorUnits).times(10 ** currencyExponent));
+}
+
+export function countDecimals(value: Big.BigSource): number {
+  const [, fraction = ''] = new Big(value).toFixed().split('.');
+  return fraction.length;
+}

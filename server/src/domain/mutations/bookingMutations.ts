@@ -1,0 +1,3 @@
+import type { MutationDefinitions } from './mutationDefinition';
+
+export const bookingMutations = {} satisfies MutationDefinitions;

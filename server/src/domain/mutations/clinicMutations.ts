@@ -1,0 +1,3 @@
+import type { MutationDefinitions } from './mutationDefinition';
+
+export const clinicMutations = {} satisfies MutationDefinitions;

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { LINE_TYPES, PAYMENT_METHODS } from '../enums';
+import { amountField, idField, nameField, percentField, qtyField, shortTextField } from '../fields';
+import { LIMITS } from '../limits';
+import type { MutationDefinitions } from './mutationDefinition';
+
+const saleLineInput = z.object({
+  itemType: z.enum(LINE_TYPES),
+  itemId: idField,
+  qty: qtyField,
+  price: amountField,
+  discount: amountField,
+  chargeId: idField.optional(),
+  packageCreditId: idField.optional(),
+  doctorId: idField.optional(),
+});
+
+const paymentInput = z.object({
+  method: z.enum(PAYMENT_METHODS),
+  /** What was tendered. */
+  amount: amountField,
+  reference: shortTextField.optional(),
+});
+
+export const saleMutations = {
+  'sale.complete': {
+    permission: 'sell',
+    payload: z.object({
+      id: idField,
+      branchId: idField,
+      number: nameField,
+      taxRate: percentField,
+      pricesIncludeTax: z.boolean(),
+      roundingIncrement: amountField.min(1),
+      lines: z.array(saleLineInput).min(1).max(LIMITS.linesPerSale),
+      orderDiscount: amountField,
+      total: amountField,
+      payments: z.array(paymentInput).max(20),
+      shiftId: idField.nullish(),
+      customerId: idField.nullish(),
+      petId: idField.nullish(),
+    }),
+  },
+} satisfies MutationDefinitions;

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { staffRecord } from '../domain/records/businessRecords';
+import { idResponse } from './commonSchemas';
+
+export const tokenResponse = z.object({ token: z.string() });
+export type TokenResponse = z.infer<typeof tokenResponse>;
+
+export const currentUserResponse = z
+  .object({
+    user: z.object({ id: z.string(), name: z.string(), email: z.string() }),
+    businessId: z.string().nullable().describe('Null until the user creates or joins a business'),
+    staff: z.union([staffRecord, z.null()]),
+  })
+  .meta({ id: 'CurrentUser' });
+export type CurrentUserResponse = z.infer<typeof currentUserResponse>;
+
+export const createBusinessResponse = z.object({ business: idResponse, branch: idResponse });
+export type CreateBusinessResponse = z.infer<typeof createBusinessResponse>;
