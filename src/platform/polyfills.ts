@@ -11,11 +11,14 @@ import '@formatjs/intl-datetimeformat/add-all-tz.js';
 import { getRandomValues } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 
+import { isTimeZone } from '@domain/dates';
+
 // uuid reads crypto.getRandomValues, which Hermes lacks.
 globalThis.crypto ??= { getRandomValues } as Crypto;
 
-// The polyfill cannot read the device's time zone and would default to UTC.
+// The polyfill cannot read the device's time zone and would default to UTC. It throws on a
+// zone that it does not know, such as Android's `GMT+07:00`.
 const deviceTimeZone = getCalendars()[0].timeZone;
-if (deviceTimeZone && '__setDefaultTimeZone' in Intl.DateTimeFormat) {
+if (deviceTimeZone && isTimeZone(deviceTimeZone) && '__setDefaultTimeZone' in Intl.DateTimeFormat) {
   (Intl.DateTimeFormat.__setDefaultTimeZone as (timeZone: string) => void)(deviceTimeZone);
 }
