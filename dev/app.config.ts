@@ -14,8 +14,6 @@ const config: ExpoConfig = {
   slug,
   scheme,
   version,
-  icon: '../assets/icon.png',
-  web: { favicon: '../assets/favicon.png' },
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'light',
   ios: { supportsTablet: true },
