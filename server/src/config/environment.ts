@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+const databaseEnvironment = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+});
+
+const serverEnvironment = databaseEnvironment.extend({
+  PORT: z.coerce.number().int().min(1).max(65_535),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(1),
+  WEB_DIRECTORY: z.string().min(1).optional(),
+});
+
+function parseEnvironment<Schema extends z.ZodType>(schema: Schema): z.output<Schema> {
+  const result = schema.safeParse(process.env);
+  if (result.success) return result.data;
+
+  const names = result.error.issues.map((issue) => issue.path.join('.')).join(', ');
+  throw new Error(`Missing or invalid environment variables: ${names}`);
+}
+
+export function readDatabaseEnvironment(): z.output<typeof databaseEnvironment> {
+  return parseEnvironment(databaseEnvironment);
+}
+
+export function readServerEnvironment(): z.output<typeof serverEnvironment> {
+  return parseEnvironment(serverEnvironment);
+}

@@ -1,0 +1,43 @@
+import type { ControllerRequest } from '../http/route';
+import type {
+  PullQuery,
+  PullResponse,
+  PushBody,
+  PushResponse,
+  RegisterDeviceBody,
+  RegisterDeviceResponse,
+} from '../schemas/syncSchemas';
+import * as deviceService from '../services/sync/deviceService';
+import { pollChanges } from '../services/sync/longPoll';
+import * as pushService from '../services/sync/pushService';
+import { runWriteTransaction } from '../services/transactions';
+
+export function registerDevice({
+  context,
+  body,
+}: ControllerRequest<{ body: RegisterDeviceBody }>): Promise<RegisterDeviceResponse> {
+  return runWriteTransaction(context, (writeContext) =>
+    deviceService.registerDevice(writeContext, body.name),
+  );
+}
+
+export async function pullChanges({
+  context,
+  query,
+}: ControllerRequest<{ query: PullQuery }>): Promise<PullResponse> {
+  if (query.deviceId && query.isQueueEmpty)
+    await deviceService.markDeviceSynced(context, query.deviceId);
+  return pollChanges(context, query);
+}
+
+export async function pushMutations({
+  context,
+  body,
+  response,
+}: ControllerRequest<{ body: PushBody }>): Promise<PushResponse> {
+  const result = await runWriteTransaction(context, (writeContext) =>
+    pushService.pushMutations(writeContext, body),
+  );
+  response.status(result.results.at(-1)?.status ?? 200);
+  return result;
+}

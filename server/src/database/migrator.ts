@@ -1,0 +1,13 @@
+import type { Sequelize } from 'sequelize';
+import { SequelizeStorage, Umzug } from 'umzug';
+
+import { migrations } from '../migrations';
+
+export function createMigrator(database: Sequelize): Umzug {
+  return new Umzug({
+    // PostgreSQL runs a multi-statement query as one transaction, so a migration applies whole.
+    migrations: migrations.map(({ name, sql }) => ({ name, up: () => database.query(sql) })),
+    storage: new SequelizeStorage({ sequelize: database, tableName: 'migrations' }),
+    logger: undefined,
+  });
+}

@@ -1,0 +1,12 @@
+import express, { Router } from 'express';
+
+export function createWebAppRouter(webDirectory: string): Router {
+  const router = Router();
+  router.get('/', (_request, response) => response.redirect('/app/'));
+  router.use('/app', express.static(webDirectory));
+  // Every other path is a screen, which the app resolves.
+  router.get('/app/*screenPath', (_request, response) =>
+    response.sendFile('index.html', { root: webDirectory }),
+  );
+  return router;
+}

@@ -1,0 +1,17 @@
+import 'dotenv/config';
+
+import { readDatabaseEnvironment } from './config/environment';
+import { createDatabase } from './database/connection';
+import { createMigrator } from './database/migrator';
+
+async function runMigrations(): Promise<void> {
+  const database = createDatabase(readDatabaseEnvironment().DATABASE_URL);
+  const appliedMigrations = await createMigrator(database).up();
+  console.log(`Applied ${appliedMigrations.length} migrations.`);
+  await database.close();
+}
+
+runMigrations().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -1,0 +1,22 @@
+import { selectRows } from '../database/queries';
+import type { WriteContext } from './context';
+
+/**
+ * Records a client-generated operation id. Returns false when it was applied before, in which
+ * case the caller succeeds without writing again.
+ */
+export async function claimOperation(
+  context: WriteContext,
+  id: string,
+  type: string,
+): Promise<boolean> {
+  const insertedRows = await selectRows(
+    context,
+    `INSERT INTO applied_operations (business_id, id, type, applied_at)
+     VALUES ($businessId, $id, $type, $now)
+     ON CONFLICT DO NOTHING
+     RETURNING id`,
+    { businessId: context.business.id, id, type, now: context.now },
+  );
+  return insertedRows.length > 0;
+}

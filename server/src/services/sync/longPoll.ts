@@ -1,0 +1,45 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import type { PullQuery, PullResponse } from '../../schemas/syncSchemas';
+import { reauthenticate } from '../account/authentication';
+import type { StaffContext } from '../context';
+import { runReadTransaction } from '../transactions';
+import { decodeCursor } from './cursor';
+import { pullChanges } from './pullService';
+
+/** Like `pullChanges`, but when nothing is new it waits for a change, up to `timeoutSeconds`. */
+export async function pollChanges(
+  context: StaffContext,
+  { since, timeoutSeconds = 0 }: PullQuery,
+): Promise<PullResponse> {
+  const wakeController = new AbortController();
+  // Subscribe before reading, or a commit between the two would be missed.
+  const unsubscribe = context.changeListener.subscribe(context.actor.businessId, () =>
+    wakeController.abort(),
+  );
+  try {
+    const page = await runReadTransaction(context, (readContext) =>
+      pullChanges(readContext, since),
+    );
+    const isUnchanged =
+      since && !page.requiresReset && page.version === decodeCursor(since).version;
+    if (!isUnchanged || timeoutSeconds === 0) return page;
+
+    await waitForAbort(wakeController.signal, timeoutSeconds * 1_000);
+    // The change that ended the wait may have been to this user's own access.
+    const currentContext = await reauthenticate(context);
+    return await runReadTransaction(currentContext, (readContext) =>
+      pullChanges(readContext, since),
+    );
+  } finally {
+    unsubscribe();
+  }
+}
+
+async function waitForAbort(signal: AbortSignal, timeoutMs: number): Promise<void> {
+  try {
+    await delay(timeoutMs, undefined, { signal });
+  } catch (error) {
+    if (!signal.aborted) throw error;
+  }
+}

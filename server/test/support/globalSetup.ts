@@ -1,0 +1,5 @@
+import { getTestDatabaseUrl, prepareTestDatabase } from './testDatabase';
+
+export default async function setUpTestDatabase() {
+  await prepareTestDatabase(getTestDatabaseUrl());
+}
