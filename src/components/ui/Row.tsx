@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { Stack, type StackProps } from './Stack';
+
+export function Row({ wrap, style, ...stackProps }: StackProps & { wrap?: boolean }): ReactElement {
+  return (
+    <Stack
+      gap="sm"
+      align="center"
+      {...stackProps}
+      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+    />
+  );
+}

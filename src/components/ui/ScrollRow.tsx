@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { sizes, spacing } from '@/theme';
+
+/** A horizontal scroller that extends through the gutter of a Screen or a Sheet. */
+export function ScrollRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.gutter },
+  content: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: sizes.gutter },
+});

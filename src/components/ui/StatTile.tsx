@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { tones, type Tone } from '@/theme';
+
+import { Card } from './Card';
+import { FittedText } from './FittedText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Text, type TextTone } from './Text';
+
+interface StatTileProps {
+  label: string;
+  value: string;
+  valueTone?: TextTone;
+  caption?: string;
+  icon?: IconName;
+  tone?: Tone;
+  badge?: ReactNode;
+  onPress?: () => void;
+}
+
+export function StatTile({
+  label,
+  value,
+  valueTone,
+  caption,
+  icon,
+  tone = 'brand',
+  badge,
+  onPress,
+}: StatTileProps): ReactElement {
+  return (
+    <Card grow gap="xs" onPress={onPress} aria-label={onPress ? undefined : label}>
+      <Row wrap gap="xs" justify="space-between">
+        <Row style={{ flexShrink: 1 }}>
+          {icon && <Icon name={icon} size={16} color={tones[tone].solid} />}
+          <Text variant="caption" tone="muted" style={{ flexShrink: 1 }}>
+            {label}
+          </Text>
+        </Row>
+        {badge}
+      </Row>
+      <FittedText variant="section" tone={valueTone}>
+        {value}
+      </FittedText>
+      {caption ? (
+        <Text variant="caption" tone="muted">
+          {caption}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}

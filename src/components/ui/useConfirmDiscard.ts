@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from './OverlayContext';
+
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+
+  return () =>
+    confirm({
+      title: t('common.unsaved.title'),
+      message: t('common.unsaved.message'),
+      confirmLabel: t('common.unsaved.discard'),
+      cancelLabel: t('common.unsaved.keepEditing'),
+      destructive: true,
+    });
+}

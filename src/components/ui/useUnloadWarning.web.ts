@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+
+/** Makes the browser ask before the tab is reloaded or closed. */
+export function useUnloadWarning(isEnabled: boolean): void {
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    const preventUnload = (event: BeforeUnloadEvent): void => event.preventDefault();
+    window.addEventListener('beforeunload', preventUnload);
+    return () => window.removeEventListener('beforeunload', preventUnload);
+  }, [isEnabled]);
+}

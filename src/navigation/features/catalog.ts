@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '../types';
+
+export type CatalogParamList = {
+  Catalog: undefined;
+};
+
+export const catalogScreens: ScreenDefinition[] = [];

@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '../types';
+
+export type ClinicParamList = {
+  Clinic: undefined;
+};
+
+export const clinicScreens: ScreenDefinition[] = [];

@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '../types';
+
+export type ImportsParamList = {
+  Import: undefined;
+};
+
+export const importsScreens: ScreenDefinition[] = [];

@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '../types';
+
+export type PosParamList = {
+  Sell: undefined;
+};
+
+export const posScreens: ScreenDefinition[] = [];

@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '../types';
+
+export type SettingsParamList = {
+  Settings: undefined;
+};
+
+export const settingsScreens: ScreenDefinition[] = [];

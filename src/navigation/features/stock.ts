@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '../types';
+
+export type StockParamList = {
+  Stock: undefined;
+};
+
+export const stockScreens: ScreenDefinition[] = [];
