@@ -36,6 +36,7 @@ export function createWebServer(
     timeout: 180_000,
     env: {
       DATABASE_URL: databaseUrl,
+      E2E_DATABASE_URL: databaseUrl,
       PORT: String(SERVER_PORT),
       SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}`,
       MAIL_FROM: 'pawtally@example.test',
