@@ -51,6 +51,6 @@ CREATE TABLE cash_entries (
   created_at timestamptz NOT NULL,
   CHECK ((cash_class = 'doctor_payout') = (doctor_id IS NOT NULL))
 );
-CREATE INDEX ON cash_entries (business_id, business_date);
+CREATE INDEX ON cash_entries (business_id, business_date, created_at, id);
 CREATE INDEX ON cash_entries (shift_id) WHERE shift_id IS NOT NULL;
 `;

@@ -104,6 +104,7 @@ CREATE TABLE payments (
   business_date date NOT NULL,
   sale_id uuid NOT NULL REFERENCES sales,
   payment_index smallint NOT NULL,
+  shift_id uuid REFERENCES shifts,
   method text NOT NULL CHECK (method IN ('cash', 'debit', 'credit', 'ewallet')),
   -- What was tendered; reports count net_amount.
   amount bigint NOT NULL,
@@ -113,4 +114,5 @@ CREATE TABLE payments (
   PRIMARY KEY (sale_id, payment_index),
   CHECK (net_amount = amount - change)
 );
+CREATE INDEX ON payments (shift_id) INCLUDE (net_amount) WHERE method = 'cash';
 `;

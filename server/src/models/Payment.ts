@@ -14,6 +14,7 @@ export class Payment extends Model<InferAttributes<Payment>, InferCreationAttrib
   declare businessDate: string;
   declare saleId: string;
   declare paymentIndex: number;
+  declare shiftId: string | null;
   declare method: PaymentMethod;
   declare amount: number;
   declare change: number;
@@ -29,6 +30,7 @@ export function initPayment(sequelize: Sequelize): void {
       businessDate: DataTypes.DATEONLY,
       saleId: { type: DataTypes.UUID, primaryKey: true },
       paymentIndex: { type: DataTypes.SMALLINT, primaryKey: true },
+      shiftId: DataTypes.UUID,
       method: DataTypes.TEXT,
       amount: DataTypes.BIGINT,
       change: DataTypes.BIGINT,

@@ -1,3 +1,55 @@
-import type { Route } from '../http/route';
+import * as cashController from '../controllers/cashController';
+import {
+  cashCategoryChanges,
+  cashCategoryInput,
+  cashReversalInput,
+  payoutInput,
+} from '../domain/cash/cashInputs';
+import { defineRoute } from '../http/route';
+import { idParams, idResponse } from '../schemas/commonSchemas';
 
-export const cashRoutes: Route[] = [];
+export const cashRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/doctor-payouts',
+    summary: 'Record a payment of fees to a doctor',
+    access: 'manageCash',
+    body: payoutInput,
+    controller: cashController.recordPayout,
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/cash-entries/{id}/reversal',
+    summary: 'Reverse a wrong cash entry',
+    access: 'manageCash',
+    params: idParams,
+    body: cashReversalInput,
+    controller: cashController.reverseCashEntry,
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/shifts/{id}/review',
+    summary: "Mark a shift's drawer difference as reviewed",
+    access: 'manageCash',
+    params: idParams,
+    controller: cashController.reviewShift,
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/cash-categories',
+    summary: 'Add a cash category',
+    access: 'manageBusiness',
+    body: cashCategoryInput,
+    response: idResponse,
+    controller: cashController.createCategory,
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/cash-categories/{id}',
+    summary: 'Rename, archive or restore a cash category',
+    access: 'manageBusiness',
+    params: idParams,
+    body: cashCategoryChanges,
+    controller: cashController.updateCategory,
+  }),
+];
