@@ -42,6 +42,7 @@ export const SALE_FLAGS = [
   'archived_item',
   'negative_stock',
   'charge_paid_twice',
+  'missing_charge',
   'credit_used_up',
   'missing_customer',
   'duplicate_number',
