@@ -33,6 +33,7 @@ CREATE TABLE bookings (
   service_id uuid REFERENCES items,
   staff_id uuid REFERENCES staff,
   room_id uuid REFERENCES rooms,
+  former_rooms jsonb NOT NULL DEFAULT '[]',
   -- Wall-clock times in the branch, as yyyy-MM-ddTHH:mm.
   start text COLLATE "C" NOT NULL,
   "end" text COLLATE "C" NOT NULL,
@@ -47,4 +48,7 @@ CREATE TABLE bookings (
 CREATE INDEX ON bookings (branch_id, "end");
 CREATE INDEX ON bookings (pet_id, start);
 CREATE INDEX ON bookings (business_id, start) WHERE status IN ('booked', 'checked_in', 'in_service');
+CREATE INDEX ON bookings (staff_id, "end") WHERE status IN ('booked', 'checked_in', 'in_service');
+CREATE INDEX ON bookings (room_id) WHERE status IN ('booked', 'checked_in', 'in_service');
+CREATE INDEX ON bookings (business_id) WHERE has_conflict;
 `;

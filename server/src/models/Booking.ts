@@ -7,6 +7,7 @@ import type {
 } from 'sequelize';
 
 import type { BookingStatus, BookingType } from '../domain/enums';
+import type { RecordOf } from '../domain/records';
 
 export class Booking extends Model<InferAttributes<Booking>, InferCreationAttributes<Booking>> {
   declare id: CreationOptional<string>;
@@ -17,6 +18,7 @@ export class Booking extends Model<InferAttributes<Booking>, InferCreationAttrib
   declare serviceId: string | null;
   declare staffId: string | null;
   declare roomId: string | null;
+  declare formerRooms: CreationOptional<RecordOf<'booking'>['formerRooms']>;
   declare start: string;
   declare end: string;
   declare status: CreationOptional<BookingStatus>;
@@ -37,6 +39,7 @@ export function initBooking(sequelize: Sequelize): void {
       serviceId: DataTypes.UUID,
       staffId: DataTypes.UUID,
       roomId: DataTypes.UUID,
+      formerRooms: { type: DataTypes.JSONB, defaultValue: [] },
       start: DataTypes.TEXT,
       end: DataTypes.TEXT,
       status: { type: DataTypes.TEXT, defaultValue: 'booked' },

@@ -37,6 +37,8 @@ export const bookingRecord = z
     serviceId: z.string().nullable(),
     staffId: z.string().nullable(),
     roomId: z.string().nullable(),
+    /** Rooms that the guest moved out of, in order. Each covers the nights before its `untilDate`. */
+    formerRooms: z.array(z.object({ roomId: z.string(), untilDate: z.string() })),
     /** Wall-clock time in the branch, as is `end`. */
     start: z.string(),
     end: z.string(),

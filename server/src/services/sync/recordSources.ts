@@ -21,6 +21,7 @@ import { Staff } from '../../models/Staff';
 import { StockLevel } from '../../models/StockLevel';
 import { Visit } from '../../models/Visit';
 import { VisitNote } from '../../models/VisitNote';
+import { getBookingAccessFilter } from '../bookings/bookingQueries';
 import { loadItemRecords } from '../catalog/itemRecords';
 import type { ReadContext } from '../context';
 import { loadSaleRecords } from '../sales/saleRecords';
@@ -74,13 +75,8 @@ const loadCashEntries: RowLoader = (context, ids) => {
   return findRows(context, CashEntry, { id: ids, ...filter });
 };
 
-const loadBookings: RowLoader = (context, ids) => {
-  const { actor } = context;
-  const filter = hasPermission(actor, 'manageBookings')
-    ? {}
-    : { [Op.or]: [{ staffId: actor.staffId }, { type: 'hotel' }] };
-  return findRows(context, Booking, { id: ids, ...filter });
-};
+const loadBookings: RowLoader = (context, ids) =>
+  findRows(context, Booking, { id: ids, ...getBookingAccessFilter(context.actor) });
 
 export const recordSources: Record<RecordType, RecordSource> = {
   business: { loadRows: async ({ business }) => [business] },
