@@ -1,10 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
 
-import { ErrorBoundary } from '@/components/ErrorBoundary';
-
 import { useRoutePlan } from './RoutePlanContext';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator();
 
@@ -15,7 +14,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <TabBar {...props} />}
     >
       {tabScreens.map(({ name, component }) => (

@@ -31,7 +31,7 @@ export function ConfirmDialog({
     >
       <View style={styles.container}>
         <Backdrop onPress={cancel} />
-        <Stack gap="xl" style={styles.dialog}>
+        <Stack gap="lg" style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.texts}>
             <Text variant="section" role="heading" aria-level={2}>
               {title}
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.raised,
   },
-  texts: { gap: spacing.sm },
+  texts: { gap: spacing.sm, paddingBottom: spacing.xs },
   buttons: { flexDirection: 'column-reverse' },
 });

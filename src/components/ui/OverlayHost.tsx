@@ -5,17 +5,18 @@ import { OverlayActionsContext, OverlayStateContext, useOverlayContext } from '.
 import { ToastView } from './ToastView';
 
 /**
- * Draws the confirmation and the toast if it is the most recently mounted host. Every Sheet has a
- * host, because iOS presents a second Modal only when it is nested in the first.
+ * Draws the confirmation and the toast. Every Sheet has a host, because iOS presents a second Modal
+ * only when it is nested in the first. The latest Sheet's host is active, or else the root host.
  */
-export function OverlayHost(): ReactElement | null {
+export function OverlayHost({ isRoot = false }: { isRoot?: boolean }): ReactElement | null {
   const hostId = useId();
   const { registerHost } = useOverlayContext(OverlayActionsContext);
   const { activeHostId, confirmation, toastContent } = useOverlayContext(OverlayStateContext);
 
-  useEffect(() => registerHost(hostId), [registerHost, hostId]);
+  useEffect(() => (isRoot ? undefined : registerHost(hostId)), [isRoot, registerHost, hostId]);
 
-  if (activeHostId !== hostId) {
+  const isActive = activeHostId === undefined ? isRoot : activeHostId === hostId;
+  if (!isActive) {
     return null;
   }
   return (

@@ -1,3 +1,4 @@
+import { ApiError } from '@domain/errors';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { OverlayActionsContext, OverlayStateContext } from './OverlayContext';
@@ -32,7 +33,13 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
         }),
       toast: {
         show: (message) => setToastContent({ message }),
-        showError: (error) => setToastContent({ error }),
+        showError: (error) => {
+          // Anything else is a defect, whose cause the generic wording would hide.
+          if (!(error instanceof ApiError)) {
+            console.error(error);
+          }
+          setToastContent({ error });
+        },
       },
       registerHost: (hostId) => {
         setHostIds((ids) => [...ids, hostId]);

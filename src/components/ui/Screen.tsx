@@ -59,7 +59,11 @@ export function Screen({
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
   const columnStyle = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
-  const contentStyle = [columnStyle, { gap: spacing[gap] }, !padded && styles.unpadded];
+  const contentStyle = [
+    columnStyle,
+    { gap: spacing[gap], paddingTop: spacing.xs },
+    !padded && styles.unpadded,
+  ];
 
   return (
     <KeyboardAvoidingView
@@ -86,6 +90,7 @@ export function Screen({
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
           refreshControl={refreshControl}
           style={styles.fill}
           contentContainerStyle={[
@@ -115,7 +120,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: sizes.gutter },
   unpadded: { paddingHorizontal: 0 },
   top: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-  scrollContent: { flexGrow: 1, paddingTop: spacing.xs },
+  scrollContent: { flexGrow: 1 },
   footer: {
     paddingTop: spacing.md,
     borderTopWidth: 1,

@@ -19,6 +19,9 @@ interface StatTileProps {
   onPress?: () => void;
 }
 
+// The height of a Badge, so that values align across tiles with and without one.
+const LABEL_ROW_HEIGHT = 22;
+
 export function StatTile({
   label,
   value,
@@ -31,7 +34,7 @@ export function StatTile({
 }: StatTileProps): ReactElement {
   return (
     <Card grow gap="xs" onPress={onPress} aria-label={onPress ? undefined : label}>
-      <Row wrap gap="xs" justify="space-between">
+      <Row wrap gap="xs" justify="space-between" style={{ minHeight: LABEL_ROW_HEIGHT }}>
         <Row style={{ flexShrink: 1 }}>
           {icon && <Icon name={icon} size={16} color={tones[tone].solid} />}
           <Text variant="caption" tone="muted" style={{ flexShrink: 1 }}>

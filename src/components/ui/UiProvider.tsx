@@ -26,7 +26,7 @@ export function UiProvider({
       <FormatProvider currency={currency} currencyExponent={currencyExponent} timeZone={timeZone}>
         <OverlayProvider>
           {children}
-          <OverlayHost />
+          <OverlayHost isRoot />
         </OverlayProvider>
       </FormatProvider>
     </SafeAreaProvider>

@@ -64,6 +64,7 @@ export function VirtualList<Item>({
       initialNumToRender={15}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}
       onEndReached={onEndReached && (() => onEndReached())}
