@@ -24,12 +24,13 @@ CREATE TABLE stock_movements (
   reason text NOT NULL CHECK (reason IN (
     'opening', 'receipt', 'sale', 'return', 'transfer', 'count', 'write_off', 'revaluation',
     'cost_correction')),
+  -- A count that matched has a qty of 0: sales that sync later need its time.
   qty numeric(24, 6) NOT NULL,
   value bigint NOT NULL,
   -- Deferred, because a sale needs the cost of its movements before it is inserted.
   sale_id uuid REFERENCES sales DEFERRABLE INITIALLY DEFERRED,
   sale_line_id uuid REFERENCES sale_lines DEFERRABLE INITIALLY DEFERRED,
-  charge_id uuid REFERENCES charges,
+  charge_id uuid REFERENCES charges DEFERRABLE INITIALLY DEFERRED,
   -- The client's id of the delivery, count or transfer that posted this movement.
   document_id uuid,
   supplier text NOT NULL DEFAULT '',
@@ -39,4 +40,6 @@ CREATE TABLE stock_movements (
 );
 CREATE INDEX ON stock_movements (item_id, branch_id, occurred_at);
 CREATE INDEX ON stock_movements (sale_id) WHERE sale_id IS NOT NULL;
+CREATE INDEX ON stock_movements (sale_line_id) WHERE sale_line_id IS NOT NULL;
+CREATE INDEX ON stock_movements (document_id, item_id) WHERE document_id IS NOT NULL;
 `;
