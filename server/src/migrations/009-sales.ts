@@ -41,7 +41,14 @@ CREATE TABLE sales (
   CHECK (total = net_sales + tax + rounding)
 );
 CREATE INDEX ON sales (business_id, business_date, created_at, id);
-CREATE INDEX ON sales (business_id, number);
+CREATE INDEX ON sales (branch_id, business_date, created_at, id);
+CREATE INDEX ON sales (business_id, business_date, created_at, id)
+  WHERE flags <> '{}' AND reviewed_at IS NULL;
+CREATE INDEX ON sales (business_id, business_date, created_at, id)
+  WHERE kind <> 'sale' OR status = 'voided';
+-- A search matches the start or the end of a number.
+CREATE INDEX ON sales (business_id, upper(number) text_pattern_ops);
+CREATE INDEX ON sales (business_id, reverse(upper(number)) text_pattern_ops);
 CREATE INDEX ON sales (original_sale_id) WHERE original_sale_id IS NOT NULL;
 CREATE UNIQUE INDEX sales_one_void_key ON sales (original_sale_id) WHERE kind = 'void';
 CREATE INDEX ON sales (customer_id, business_date) WHERE customer_id IS NOT NULL;

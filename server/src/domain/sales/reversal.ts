@@ -1,5 +1,6 @@
 import type { PaymentMethod } from '../enums';
 import { ValidationError } from '../errors';
+import { deriveId } from '../ids';
 import { prorateAmount, sumAmounts, sumQuantities } from '../money';
 import type { SaleLineRecord, SaleRecord } from './buildSale';
 import { sumByMethod, type SalePayment } from './payments';
@@ -34,6 +35,10 @@ type ReversalLine = Omit<SaleLineRecord, 'id'> & { originalLineId: string };
 
 export interface ReversalTotals extends SaleTotals<ReversalLine> {
   orderDiscount: number;
+}
+
+export function getReversalLineId(reversalId: string, originalLineId: string): string {
+  return deriveId('reversalLine', reversalId, originalLineId);
 }
 
 export function getReversedQty(sale: SaleWithReversals, lineId: string): number {

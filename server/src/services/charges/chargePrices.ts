@@ -1,12 +1,7 @@
-import { subDays } from 'date-fns';
-import { Op } from 'sequelize';
-
 import { ForbiddenError } from '../../domain/errors';
 import { hasPermission } from '../../domain/permissions';
-import { ReplacedPrice } from '../../models/ReplacedPrice';
 import type { ReadContext } from '../context';
-
-const REPLACED_PRICE_GRACE_DAYS = 7;
+import { isRecentlyReplacedPrice } from '../sales/replacedValues';
 
 /** An item with its price, or a room with its daily rate. */
 interface CatalogEntry {
@@ -23,15 +18,7 @@ export async function assertChargePrice(
 ): Promise<void> {
   if (price === entry.price || hasPermission(context.actor, 'overridePrices')) return;
 
-  const matchCount = await ReplacedPrice.count({
-    where: {
-      itemId: entry.id,
-      price,
-      replacedAt: { [Op.gte]: subDays(context.now, REPLACED_PRICE_GRACE_DAYS) },
-    },
-    transaction: context.transaction,
-  });
-  if (matchCount === 0) {
+  if (!(await isRecentlyReplacedPrice(context, entry.id, price))) {
     throw new ForbiddenError(
       'charge_price_denied',
       `price ${price} of ${entry.id} differs from the catalog price ${entry.price}`,
