@@ -2,12 +2,13 @@ import { once } from 'node:events';
 import path from 'node:path';
 
 import dotenv from 'dotenv';
-import { pino } from 'pino';
 
 import { createApp } from '../src/app';
+import { createLogger } from '../src/config/logger';
 import { ChangeListener } from '../src/database/changeListener';
 import { createDatabase } from '../src/database/connection';
 import { createMigrator } from '../src/database/migrator';
+import { runCommand } from '../src/runCommand';
 import type { AppContext } from '../src/services/context';
 import { consoleMailer } from './consoleMailer';
 import { seedDemoBusiness } from './demo/seedDemoBusiness';
@@ -24,7 +25,7 @@ async function startDevServer(): Promise<void> {
   const database = createDatabase(DATABASE_URL);
   await createMigrator(database).up();
 
-  const logger = pino({ level: 'warn' });
+  const logger = createLogger('warn');
   const changeListener = new ChangeListener(DATABASE_URL, logger);
   await changeListener.connect();
   const context: AppContext = {
@@ -40,7 +41,4 @@ async function startDevServer(): Promise<void> {
   console.log(`Pawtally API: http://localhost:${PORT}`);
 }
 
-startDevServer().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runCommand(startDevServer);

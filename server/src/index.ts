@@ -1,29 +1,42 @@
-import 'dotenv/config';
-
-import { pino } from 'pino';
+import { once } from 'node:events';
 
 import { createApp } from './app';
 import { readServerEnvironment } from './config/environment';
+import { createLogger } from './config/logger';
 import { ChangeListener } from './database/changeListener';
 import { createDatabase } from './database/connection';
+import { assertNoPendingMigrations } from './database/migrator';
+import { shutDownServer } from './http/shutdown';
+import { runCommand } from './runCommand';
+import type { AppContext } from './services/context';
 import { createSmtpMailer } from './services/mail/mailer';
 
-async function startServer(): Promise<void> {
+async function runServer(): Promise<void> {
   const environment = readServerEnvironment();
-  const logger = pino();
   const database = createDatabase(environment.DATABASE_URL);
-  const changeListener = new ChangeListener(environment.DATABASE_URL, logger);
-  await changeListener.connect();
+  await assertNoPendingMigrations(database);
 
-  const mailer = createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM);
-  const app = createApp(
-    { database, changeListener, mailer, logger, clock: { now: () => new Date() } },
-    { webDirectory: environment.WEB_DIRECTORY },
-  );
-  app.listen(environment.PORT, () => logger.info({ port: environment.PORT }, 'listening'));
+  const logger = createLogger(environment.LOG_LEVEL);
+  const context: AppContext = {
+    database,
+    logger,
+    changeListener: new ChangeListener(environment.DATABASE_URL, logger),
+    mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    clock: { now: () => new Date() },
+  };
+  await context.changeListener.connect();
+
+  const app = createApp(context, {
+    webDirectory: environment.WEB_DIRECTORY,
+    proxyCount: environment.PROXY_COUNT,
+  });
+  const server = app.listen(environment.PORT);
+  await once(server, 'listening');
+  logger.info({ port: environment.PORT }, 'listening');
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await shutDownServer(server, context);
+  logger.info('stopped');
 }
 
-startServer().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runCommand(runServer);

@@ -1,8 +1,7 @@
-import 'dotenv/config';
-
 import { readDatabaseEnvironment } from './config/environment';
 import { createDatabase } from './database/connection';
 import { createMigrator } from './database/migrator';
+import { runCommand } from './runCommand';
 
 async function runMigrations(): Promise<void> {
   const database = createDatabase(readDatabaseEnvironment().DATABASE_URL);
@@ -11,7 +10,4 @@ async function runMigrations(): Promise<void> {
   await database.close();
 }
 
-runMigrations().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runCommand(runMigrations);

@@ -1,3 +1,4 @@
+import dotenv from 'dotenv';
 import { z } from 'zod';
 
 const databaseEnvironment = z.object({
@@ -9,9 +10,12 @@ const serverEnvironment = databaseEnvironment.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(1),
   WEB_DIRECTORY: z.string().min(1).optional(),
+  PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('info'),
 });
 
 function parseEnvironment<Schema extends z.ZodType>(schema: Schema): z.output<Schema> {
+  dotenv.config({ quiet: true });
   const result = schema.safeParse(process.env);
   if (result.success) return result.data;
 

@@ -11,3 +11,12 @@ export function createMigrator(database: Sequelize): Umzug {
     logger: undefined,
   });
 }
+
+export async function assertNoPendingMigrations(database: Sequelize): Promise<void> {
+  const pendingMigrations = await createMigrator(database).pending();
+  if (pendingMigrations.length > 0) {
+    throw new Error(
+      `${pendingMigrations.length} migrations are pending. Run "npm run migrate" first.`,
+    );
+  }
+}

@@ -7,6 +7,7 @@ import {
   isStorableText,
   nameField,
   percentField,
+  shortTextField,
   timeZoneField,
 } from './fields';
 
@@ -22,15 +23,41 @@ export const newPasswordField = z
     params: { rule: 'passwordLength' },
   });
 
+const passwordField = z.string().min(1).max(1_000);
+
+/** An e-mailed code, however it was cased or spaced when typed. */
+export const codeField = nameField.toUpperCase().overwrite((code) => code.replace(/[\s-]/g, ''));
+
 export const registerInput = z.object({
   name: nameField,
   email: emailField,
   password: newPasswordField,
+  deviceName: nameField.optional(),
 });
 export type RegisterInput = z.infer<typeof registerInput>;
 
-export const loginInput = z.object({ email: emailField, password: z.string().min(1).max(1_000) });
+export const loginInput = z.object({
+  email: emailField,
+  password: passwordField,
+  deviceName: nameField.optional(),
+});
 export type LoginInput = z.infer<typeof loginInput>;
+
+export const passwordChangeInput = z.object({
+  currentPassword: passwordField,
+  password: newPasswordField,
+});
+export type PasswordChangeInput = z.infer<typeof passwordChangeInput>;
+
+export const passwordResetRequestInput = z.object({ email: emailField });
+export type PasswordResetRequestInput = z.infer<typeof passwordResetRequestInput>;
+
+export const passwordResetInput = z.object({
+  email: emailField,
+  code: codeField,
+  password: newPasswordField,
+});
+export type PasswordResetInput = z.infer<typeof passwordResetInput>;
 
 export const branchInput = z.object({
   name: nameField,
@@ -45,6 +72,13 @@ export const branchInput = z.object({
 });
 export type BranchInput = z.infer<typeof branchInput>;
 
+/** The code stays, because sale numbers contain it. */
+export const branchChanges = branchInput
+  .omit({ code: true })
+  .extend({ active: z.boolean() })
+  .partial();
+export type BranchChanges = z.infer<typeof branchChanges>;
+
 export const businessInput = z.object({
   name: nameField,
   currency: z
@@ -58,3 +92,9 @@ export const businessInput = z.object({
   branch: branchInput,
 });
 export type BusinessInput = z.infer<typeof businessInput>;
+
+export const businessChanges = businessInput
+  .omit({ branch: true })
+  .extend({ phone: shortTextField, taxId: shortTextField, receiptText: createTextField(1_000) })
+  .partial();
+export type BusinessChanges = z.infer<typeof businessChanges>;

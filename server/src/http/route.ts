@@ -22,6 +22,7 @@ type ContextOf<RouteAccess> = RouteAccess extends keyof ContextByAccess
 /** What a controller receives: its context and the parsed `params`, `query` and `body` of `Input`. */
 export type ControllerRequest<Input = object, Context = StaffContext> = Input & {
   context: Context;
+  clientAddress: string;
   response: Response;
 };
 

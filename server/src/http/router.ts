@@ -1,4 +1,5 @@
 import express, { Router, type RequestHandler } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
 
 import { parseInput } from '../domain/fields';
 import { LIMITS } from '../domain/limits';
@@ -25,6 +26,7 @@ function createHandler(route: Route): RequestHandler {
       params: route.params && parseInput(route.params, request.params),
       query: route.query && parseInput(route.query, request.query),
       body: route.body && parseInput(route.body, request.body),
+      clientAddress: ipKeyGenerator(request.ip ?? ''),
       response,
     });
 

@@ -23,6 +23,20 @@ CREATE TABLE sessions (
 );
 CREATE INDEX ON sessions (user_id);
 
+CREATE TABLE password_resets (
+  user_id uuid PRIMARY KEY REFERENCES users,
+  code_hash text NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
+CREATE TABLE failed_attempts (
+  -- Identifies the action, the account and the client's IP address.
+  key_hash text NOT NULL,
+  attempted_at timestamptz NOT NULL
+);
+CREATE INDEX ON failed_attempts (key_hash);
+CREATE INDEX ON failed_attempts (attempted_at);
+
 CREATE TABLE businesses (
   id uuid PRIMARY KEY,
   name text NOT NULL,
@@ -72,6 +86,19 @@ CREATE TABLE staff (
   active boolean NOT NULL DEFAULT true
 );
 CREATE INDEX ON staff (business_id);
+
+CREATE TABLE invites (
+  id uuid PRIMARY KEY,
+  business_id uuid NOT NULL REFERENCES businesses,
+  email text NOT NULL,
+  role text NOT NULL CHECK (role IN ('owner', 'cashier', 'doctor', 'groomer', 'inventory')),
+  branch_ids uuid[] NOT NULL,
+  code_hash text NOT NULL UNIQUE,
+  status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'accepted', 'revoked')),
+  is_sent boolean NOT NULL DEFAULT false,
+  expires_at timestamptz NOT NULL
+);
+CREATE UNIQUE INDEX ON invites (business_id, email) WHERE status = 'pending';
 
 CREATE TABLE audit_entries (
   id uuid PRIMARY KEY,

@@ -6,6 +6,8 @@ import type {
   Sequelize,
 } from 'sequelize';
 
+import type { AuditSubjectType } from '../schemas/auditSchemas';
+
 export interface FieldChange {
   field: string;
   before: unknown;
@@ -19,7 +21,7 @@ export class AuditEntry extends Model<
   declare id: CreationOptional<string>;
   declare businessId: string;
   declare actorId: string;
-  declare subjectType: string;
+  declare subjectType: AuditSubjectType;
   declare subjectId: string;
   declare subjectName: string;
   declare changes: FieldChange[];

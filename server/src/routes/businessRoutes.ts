@@ -1,8 +1,14 @@
 import * as businessController from '../controllers/businessController';
-import { branchInput, businessInput } from '../domain/accountInputs';
+import {
+  branchChanges,
+  branchInput,
+  businessChanges,
+  businessInput,
+} from '../domain/accountInputs';
 import { defineRoute } from '../http/route';
 import { createBusinessResponse } from '../schemas/accountSchemas';
-import { idResponse } from '../schemas/commonSchemas';
+import { auditPage, auditQuery } from '../schemas/auditSchemas';
+import { idParams, idResponse } from '../schemas/commonSchemas';
 
 export const businessRoutes = [
   defineRoute({
@@ -22,5 +28,31 @@ export const businessRoutes = [
     body: branchInput,
     response: idResponse,
     controller: businessController.createBranch,
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/branches/{id}',
+    summary: 'Edit, deactivate or reactivate a branch',
+    access: 'manageBusiness',
+    params: idParams,
+    body: branchChanges,
+    controller: businessController.updateBranch,
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/business',
+    summary: "Edit the business's details, tax, rounding or receipt text",
+    access: 'manageBusiness',
+    body: businessChanges,
+    controller: businessController.updateBusiness,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/audit-entries',
+    summary: 'List changes to prices, fees, roles and settings',
+    access: 'manageBusiness',
+    query: auditQuery,
+    response: auditPage,
+    controller: businessController.listAuditEntries,
   }),
 ];

@@ -17,3 +17,15 @@ export type CurrentUserResponse = z.infer<typeof currentUserResponse>;
 
 export const createBusinessResponse = z.object({ business: idResponse, branch: idResponse });
 export type CreateBusinessResponse = z.infer<typeof createBusinessResponse>;
+
+const sessionSummary = z
+  .object({
+    id: z.string(),
+    deviceName: z.string(),
+    lastUsedAt: z.string(),
+    isCurrent: z.boolean(),
+  })
+  .meta({ id: 'SessionSummary' });
+
+export const sessionListResponse = z.object({ sessions: z.array(sessionSummary) });
+export type SessionListResponse = z.infer<typeof sessionListResponse>;

@@ -4,7 +4,7 @@ import type { Role } from '../../src/domain/enums';
 import { Session } from '../../src/models/Session';
 import { Staff } from '../../src/models/Staff';
 import { User } from '../../src/models/User';
-import { createSession } from '../../src/services/account/accountService';
+import { createSession } from '../../src/services/account/sessionService';
 import { authenticate, toStaffContext } from '../../src/services/account/authentication';
 import type { WriteContext } from '../../src/services/context';
 import { trackChange } from '../../src/services/sync/changeLog';

@@ -48,3 +48,9 @@ afterAll(async () => {
   await appContext.changeListener.close();
   await appContext.database.close();
 });
+
+/** Returns the code in the latest e-mail to `address`. */
+export function readMailedCode(address: string) {
+  const message = sentMail.filter(({ to }) => to === address).at(-1);
+  return /^Code: (\w+)$/m.exec(message?.text ?? '')?.[1];
+}

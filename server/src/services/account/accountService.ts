@@ -1,38 +1,24 @@
-import bcrypt from 'bcrypt';
 import { UniqueConstraintError } from 'sequelize';
 
 import type { LoginInput, RegisterInput } from '../../domain/accountInputs';
 import { ConflictError, UnauthorizedError } from '../../domain/errors';
-import { Session } from '../../models/Session';
 import { Staff } from '../../models/Staff';
 import { User } from '../../models/User';
 import type { CurrentUserResponse } from '../../schemas/accountSchemas';
 import type { AppContext, UserContext } from '../context';
 import { serializeRecord } from '../serialize';
-import { generateToken, hashToken } from './tokens';
+import { hashPassword, verifyPassword } from './passwordService';
+import { createSession } from './sessionService';
 
-const BCRYPT_COST = 11;
-
-export function hashPassword(password: string): Promise<string> {
-  return bcrypt.hash(password, BCRYPT_COST);
-}
-
-/** Returns the new session's bearer token. */
-export async function createSession(context: AppContext, userId: string): Promise<string> {
-  const token = generateToken();
-  const now = context.clock.now();
-  await Session.create({ userId, tokenHash: hashToken(token), createdAt: now, lastUsedAt: now });
-  return token;
-}
-
+/** Returns the bearer token of the new user's first session. */
 export async function registerUser(
   context: AppContext,
-  { name, email, password }: RegisterInput,
+  { name, email, password, deviceName }: RegisterInput,
 ): Promise<string> {
   const passwordHash = await hashPassword(password);
   try {
     const user = await User.create({ name, email, passwordHash, createdAt: context.clock.now() });
-    return await createSession(context, user.id);
+    return await createSession(context, user.id, deviceName);
   } catch (error) {
     if (!(error instanceof UniqueConstraintError)) throw error;
     throw new ConflictError('email_taken', 'email belongs to an existing account');
@@ -41,17 +27,12 @@ export async function registerUser(
 
 export async function logInUser(
   context: AppContext,
-  { email, password }: LoginInput,
+  input: LoginInput,
+  clientAddress: string,
 ): Promise<string> {
-  const user = await User.findOne({ where: { email } });
-  if (!user || !(await bcrypt.compare(password, user.passwordHash))) {
-    throw new UnauthorizedError('invalid_credentials', 'email or password is wrong');
-  }
-  return createSession(context, user.id);
-}
-
-export async function logOutUser({ sessionId }: UserContext): Promise<void> {
-  await Session.destroy({ where: { id: sessionId } });
+  const user = await verifyPassword(context, input, clientAddress);
+  if (!user) throw new UnauthorizedError('invalid_credentials', 'email or password is wrong');
+  return createSession(context, user.id, input.deviceName);
 }
 
 export async function getCurrentUser({ user }: UserContext): Promise<CurrentUserResponse> {

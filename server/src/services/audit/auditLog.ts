@@ -1,10 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { Op } from 'sequelize';
+
 import { AuditEntry } from '../../models/AuditEntry';
-import type { WriteContext } from '../context';
+import type { AuditPage, AuditQuery, AuditSubjectType } from '../../schemas/auditSchemas';
+import type { ReadContext, WriteContext } from '../context';
+import { getOwnedRow } from '../scope';
+
+const PAGE_SIZE = 50;
 
 export interface AuditSubject {
-  type: 'business' | 'branch' | 'staff' | 'item' | 'room' | 'doctorFee';
+  type: AuditSubjectType;
   id: string;
   name: string;
 }
@@ -35,4 +41,30 @@ export async function recordAuditEntry(
     },
     { transaction: context.transaction },
   );
+}
+
+/** Newest first. */
+export async function listAuditEntries(
+  context: ReadContext,
+  { subjectType, cursor }: AuditQuery,
+): Promise<AuditPage> {
+  const lastEntry = cursor ? await getOwnedRow(context, AuditEntry, cursor) : null;
+  const afterCursor = lastEntry && {
+    createdAt: { [Op.lte]: lastEntry.createdAt },
+    [Op.not]: { createdAt: lastEntry.createdAt, id: { [Op.gte]: lastEntry.id } },
+  };
+  const entries = await AuditEntry.findAll({
+    where: { businessId: context.business.id, ...(subjectType && { subjectType }), ...afterCursor },
+    order: [
+      ['createdAt', 'DESC'],
+      ['id', 'DESC'],
+    ],
+    limit: PAGE_SIZE,
+    raw: true,
+    transaction: context.transaction,
+  });
+  return {
+    entries: entries.map((entry) => ({ ...entry, createdAt: entry.createdAt.toISOString() })),
+    nextCursor: entries[PAGE_SIZE - 1]?.id ?? null,
+  };
 }

@@ -1,3 +1,5 @@
+import type { Transaction } from 'sequelize';
+
 import type { BusinessInput } from '../../domain/accountInputs';
 import { getCurrencyExponent } from '../../domain/currencies';
 import { ConflictError } from '../../domain/errors';
@@ -9,6 +11,15 @@ import type { Actor, UserContext, WriteContext } from '../context';
 import { saveChanges, trackChange } from '../sync/changeLog';
 import { createBranch } from './branchService';
 
+export async function assertUserHasNoBusiness(
+  userId: string,
+  transaction: Transaction,
+): Promise<void> {
+  if ((await Staff.count({ where: { userId }, transaction })) > 0) {
+    throw new ConflictError('already_in_business', `user ${userId} already belongs to a business`);
+  }
+}
+
 /** Creates a business with its first branch, and makes the user its Owner. */
 export function createBusiness(
   context: UserContext,
@@ -18,12 +29,7 @@ export function createBusiness(
   const now = context.clock.now();
 
   return context.database.transaction(async (transaction) => {
-    if ((await Staff.count({ where: { userId: user.id }, transaction })) > 0) {
-      throw new ConflictError(
-        'already_in_business',
-        `user ${user.id} already belongs to a business`,
-      );
-    }
+    await assertUserHasNoBusiness(user.id, transaction);
 
     const currencyExponent = getCurrencyExponent(settings.currency);
     const business = await Business.create(
