@@ -1,16 +1,36 @@
-import type { ComponentType, ReactElement } from 'react';
-import { Text } from 'react-native';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-export interface SignInShortcutsProps {
-  onSignIn: (email: string, password: string) => void;
-}
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { UiProvider, useUiResources } from '@/components/ui';
+import { AccountProvider } from '@/contexts/AccountContext';
+import { ServicesContext, type Services } from '@/contexts/ServicesContext';
+import { AccountGate } from '@/screens/auth/AccountGate';
 
-export interface Services {
-  apiUrl: string;
-  fetch: typeof fetch;
-  SignInShortcuts?: ComponentType<SignInShortcutsProps>;
-}
+void SplashScreen.preventAutoHideAsync();
 
-export function App({ services }: { services: Services }): ReactElement {
-  return <Text>Pawtally {services.apiUrl}</Text>;
+export function App({ services }: { services: Services }): ReactElement | null {
+  const areResourcesLoaded = useUiResources();
+
+  useEffect(() => {
+    if (areResourcesLoaded) SplashScreen.hide();
+  }, [areResourcesLoaded]);
+
+  if (!areResourcesLoaded) return null;
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="dark" />
+      <ServicesContext value={services}>
+        <UiProvider>
+          <ErrorBoundary>
+            <AccountProvider>
+              <AccountGate />
+            </AccountProvider>
+          </ErrorBoundary>
+        </UiProvider>
+      </ServicesContext>
+    </GestureHandlerRootView>
+  );
 }

@@ -1,4 +1,5 @@
 import type { ControllerRequest } from '../http/route';
+import type { IdParams } from '../schemas/commonSchemas';
 import type {
   PullQuery,
   PullResponse,
@@ -10,6 +11,7 @@ import type {
 import * as deviceService from '../services/sync/deviceService';
 import { pollChanges } from '../services/sync/longPoll';
 import * as pushService from '../services/sync/pushService';
+import * as rejectedMutations from '../services/sync/rejectedMutations';
 import { runWriteTransaction } from '../services/transactions';
 
 export function registerDevice({
@@ -40,4 +42,22 @@ export async function pushMutations({
   );
   response.status(result.results.at(-1)?.status ?? 200);
   return result;
+}
+
+export function recordRejectedMutation({
+  context,
+  params,
+}: ControllerRequest<{ params: IdParams }>): Promise<void> {
+  return runWriteTransaction(context, (writeContext) =>
+    rejectedMutations.recordRejectedMutation(writeContext, params.id),
+  );
+}
+
+export function dismissRejectedMutation({
+  context,
+  params,
+}: ControllerRequest<{ params: IdParams }>): Promise<void> {
+  return runWriteTransaction(context, (writeContext) =>
+    rejectedMutations.dismissRejectedMutation(writeContext, params.id),
+  );
 }

@@ -1,5 +1,6 @@
 import * as syncController from '../controllers/syncController';
 import { defineRoute } from '../http/route';
+import { idParams } from '../schemas/commonSchemas';
 import {
   documentedPullResponse,
   documentedPushBody,
@@ -41,5 +42,21 @@ export const syncRoutes = [
     response: pushResponse,
     documented: { body: documentedPushBody },
     controller: syncController.pushMutations,
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/rejected-mutations/{id}/record',
+    summary: "Apply a rejected mutation with the Owner's permissions",
+    access: 'manageBusiness',
+    params: idParams,
+    controller: syncController.recordRejectedMutation,
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/rejected-mutations/{id}/dismiss',
+    summary: 'Close a rejected mutation without applying it',
+    access: 'manageBusiness',
+    params: idParams,
+    controller: syncController.dismissRejectedMutation,
   }),
 ];

@@ -40,6 +40,7 @@ const pullFields = {
     .boolean()
     .describe('This page starts a new copy, which replaces the old one after the last page'),
   version: z.number().describe('The copy is complete up to this version when hasMore is false'),
+  scope: z.string().describe('Changes at a reset; versions are comparable only within one scope'),
   serverTime: z.string(),
 };
 

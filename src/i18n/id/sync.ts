@@ -1,5 +1,107 @@
 import type * as en from '../en/sync';
 
-export const messages: typeof en.messages = {};
+export const messages: typeof en.messages = {
+  badge: {
+    synced: 'Tersinkron',
+    offline: 'Offline',
+    offlineWithWaiting_one: 'Offline · {{count}} tersimpan',
+    offlineWithWaiting_other: 'Offline · {{count}} tersimpan',
+    sending_one: 'Mengirim {{count}}',
+    sending_other: 'Mengirim {{count}}',
+    rejected_one: '{{count}} ditolak',
+    rejected_other: '{{count}} ditolak',
+    failing: 'Tidak tersinkron',
+    storageFull: 'Penyimpanan penuh',
+  },
+  summary: {
+    synced: {
+      title: 'Semua sudah terbaru',
+      message: 'Semua pekerjaan Anda sudah sampai di server.',
+    },
+    sending: {
+      title: 'Mengirim perubahan Anda',
+      message: 'Semuanya aman di perangkat ini. Anda bisa terus bekerja.',
+    },
+    offline: {
+      title: 'Anda sedang offline',
+      message: 'Teruslah bekerja. Yang Anda simpan di sini dikirim saat koneksi kembali.',
+    },
+    failing: {
+      title: 'Server sedang bermasalah',
+      message: 'Teruslah bekerja. Perangkat ini akan mencoba lagi sendiri.',
+    },
+    rejected: {
+      title: 'Ada yang perlu diperiksa',
+      message: 'Server tidak menerima perubahan di bawah ini. Sisanya dikirim seperti biasa.',
+    },
+    storageFull: {
+      title: 'Penyimpanan perangkat penuh',
+      message: 'Kosongkan ruang. Sebelum itu, penjualan dan perubahan baru tidak bisa disimpan.',
+    },
+  },
+  status: {
+    lastSynced: 'Terakhir sinkron',
+    devicePrefix: 'Kode perangkat di struk',
+    syncNow: 'Sinkronkan sekarang',
+    waiting_one: '{{count}} menunggu dikirim',
+    waiting_other: '{{count}} menunggu dikirim',
+    rejected: 'Ditolak',
+    failing: 'Server terus gagal memproses ini. Data tetap disimpan dan dicoba lagi.',
+    reviewRejections_one: '{{count}} perubahan yang ditolak menunggu keputusan Anda',
+    reviewRejections_other: '{{count}} perubahan yang ditolak menunggu keputusan Anda',
+    removeTitle: 'Hapus dari perangkat ini?',
+    removeMessage:
+      'Ini tidak akan dikirim lagi. Jika sempat tampil sebagai tersimpan, Pemilik masih bisa mencatatnya.',
+  },
+  review: {
+    title: 'Perubahan yang ditolak',
+    explanation:
+      'Ini tersimpan di perangkat, tetapi tidak diterima server. Belum dihitung di laporan mana pun sampai Anda mencatatnya.',
+    emptyTitle: 'Tidak ada yang perlu ditinjau',
+    emptyMessage:
+      'Jika server menolak penjualan atau perubahan dari perangkat Anda, ia menunggu di sini.',
+    reasons: {
+      staff_deactivated: 'Masuk setelah karyawan ini dinonaktifkan.',
+      permission_denied: 'Karyawan ini tidak diizinkan melakukannya.',
+    },
+    record: {
+      action: 'Catat',
+      title: 'Catat sesuai yang dimasukkan?',
+      message:
+        'Dicatat dengan persetujuan Anda, atas nama karyawan tersebut dan pada hari kejadiannya.',
+      done: 'Sudah dicatat',
+    },
+    dismiss: {
+      action: 'Abaikan',
+      title: 'Abaikan selamanya?',
+      message: 'Ini tidak akan dicatat, dan uang yang diterima untuknya tidak muncul di laporan.',
+      done: 'Sudah diabaikan',
+    },
+  },
+  signOut: {
+    title_one: '{{count}} perubahan belum terkirim',
+    title_other: '{{count}} perubahan belum terkirim',
+    message_one:
+      'Perubahan tetap di perangkat ini dan tidak terlihat oleh orang lain sampai Anda masuk lagi di sini.',
+    message_other:
+      'Perubahan tetap di perangkat ini dan tidak terlihat oleh orang lain sampai Anda masuk lagi di sini.',
+    offlineTitle: 'Keluar saat offline?',
+    offlineMessage: 'Tidak ada yang bisa masuk di perangkat ini sampai koneksi kembali.',
+    confirm: 'Tetap keluar',
+  },
+  unknownItem: 'Barang tidak dikenal',
+  otherMutation: 'Perubahan',
+  mutationTypes: {
+    sale_complete: 'Penjualan',
+    customer_create: 'Pelanggan baru',
+    customer_update: 'Perubahan pelanggan',
+    pet_create: 'Hewan baru',
+    pet_update: 'Perubahan hewan',
+  },
+};
 
-export const errors: typeof en.errors = {};
+export const errors: typeof en.errors = {
+  rejection_resolved: 'Ini sudah ditangani orang lain.',
+  unknown_mutation_type:
+    'Server tidak mengenal jenis perubahan ini. Server mungkin perlu diperbarui.',
+};

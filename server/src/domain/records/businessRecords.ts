@@ -52,7 +52,7 @@ export const rejectedMutationRecord = z
     staffId: z.string(),
     deviceId: z.string(),
     type: z.string(),
-    payload: z.unknown(),
+    payload: z.unknown().optional(),
     createdAt: z.string(),
     rejectedAt: z.string(),
     error: z.object({

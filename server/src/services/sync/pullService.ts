@@ -4,10 +4,10 @@ import { selectRow, selectRows } from '../../database/queries';
 import { toBusinessDate } from '../../domain/dates';
 import { groupBy } from '../../domain/groupBy';
 import { RETENTION_DAYS } from '../../domain/limits';
-import { hasPermission } from '../../domain/permissions';
+import { canReceiveRecords } from '../../domain/recordAccess';
 import { RECORD_TYPES, type RecordType } from '../../domain/records';
 import type { PullResponse } from '../../schemas/syncSchemas';
-import type { Actor, ReadContext } from '../context';
+import type { ReadContext } from '../context';
 import { getBranchIds } from '../scope';
 import { serializeRecord } from '../serialize';
 import { decodeCursor, encodeCursor, hashScope, type Cursor } from './cursor';
@@ -20,13 +20,6 @@ interface ChangeRow {
   id: string;
   version: number;
   retainUntil: string | null;
-}
-
-function listVisibleTypes(actor: Actor): RecordType[] {
-  return RECORD_TYPES.filter((type) => {
-    const { permission } = recordSources[type];
-    return !permission || hasPermission(actor, permission);
-  });
 }
 
 function selectChanges(context: ReadContext, cursor: Cursor): Promise<ChangeRow[]> {
@@ -45,7 +38,7 @@ function selectChanges(context: ReadContext, cursor: Cursor): Promise<ChangeRow[
       businessId: context.business.id,
       version: cursor.version,
       baseVersion: cursor.baseVersion,
-      types: listVisibleTypes(context.actor),
+      types: RECORD_TYPES.filter((type) => canReceiveRecords(context.actor, type)),
       branchIds: getBranchIds(context.actor),
       today: toBusinessDate(context.now, 'UTC'),
     },
@@ -58,7 +51,7 @@ async function loadRecords(
 ): Promise<PullResponse['records']> {
   const records: PullResponse['records'] = [];
   for (const [type, typeChanges] of groupBy(changes, (change) => change.type)) {
-    const rows = await recordSources[type].loadRows(
+    const rows = await recordSources[type](
       context,
       typeChanges.map((change) => change.id),
     );
@@ -111,6 +104,7 @@ export async function pullChanges(
     hasMore: version < business.version,
     requiresReset,
     version,
+    scope: scopeHash,
     serverTime: now.toISOString(),
     records: await loadRecords(context, changes),
   };

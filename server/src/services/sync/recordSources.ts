@@ -1,6 +1,6 @@
 import { Op, type Model, type ModelStatic, type WhereOptions } from 'sequelize';
 
-import { hasPermission, type Permission } from '../../domain/permissions';
+import { hasPermission } from '../../domain/permissions';
 import type { RecordType } from '../../domain/records';
 import { Booking } from '../../models/Booking';
 import { Branch } from '../../models/Branch';
@@ -29,12 +29,6 @@ import { getBranchIds } from '../scope';
 
 /** Returns the rows among `ids` that the actor may see, without the fields that they may not. */
 type RowLoader = (context: ReadContext, ids: string[]) => Promise<{ id: string }[]>;
-
-interface RecordSource {
-  /** Omitted when every role receives the record. */
-  permission?: Permission;
-  loadRows: RowLoader;
-}
 
 function findRows<Row extends Model>(
   context: ReadContext,
@@ -78,27 +72,34 @@ const loadCashEntries: RowLoader = (context, ids) => {
 const loadBookings: RowLoader = (context, ids) =>
   findRows(context, Booking, { id: ids, ...getBookingAccessFilter(context.actor) });
 
-export const recordSources: Record<RecordType, RecordSource> = {
-  business: { loadRows: async ({ business }) => [business] },
-  branch: { loadRows: createLoader(Branch) },
-  staff: { loadRows: loadStaff },
-  rejectedMutation: { permission: 'manageBusiness', loadRows: createLoader(RejectedMutation) },
-  item: { loadRows: loadItemRecords },
-  stock: { loadRows: loadStock },
-  sale: { permission: 'sell', loadRows: loadSaleRecords },
-  packageCredit: { permission: 'viewCustomers', loadRows: createLoader(PackageCredit) },
-  cashCategory: { permission: 'sell', loadRows: createLoader(CashCategory) },
-  cashEntry: { permission: 'sell', loadRows: loadCashEntries },
-  shift: { permission: 'sell', loadRows: createLoader(Shift) },
-  customer: { permission: 'viewCustomers', loadRows: createLoader(Customer) },
-  pet: { permission: 'viewCustomers', loadRows: createLoader(Pet) },
-  room: { permission: 'viewBookings', loadRows: createLoader(Room) },
-  doctorSlot: { permission: 'viewBookings', loadRows: createLoader(DoctorSlot) },
-  booking: { permission: 'viewBookings', loadRows: loadBookings },
-  visit: { permission: 'useMedicalRecords', loadRows: createLoader(Visit) },
-  visitNote: { permission: 'useMedicalRecords', loadRows: createLoader(VisitNote) },
-  prescription: { permission: 'useMedicalRecords', loadRows: createLoader(Prescription) },
-  attachment: { permission: 'useMedicalRecords', loadRows: createLoader(MedicalAttachment) },
-  charge: { permission: 'useMedicalRecords', loadRows: createLoader(Charge) },
-  doctorFee: { permission: 'manageBusiness', loadRows: createLoader(DoctorFee) },
+/** Other staff receive their own, which tells their device what the Owner decided. */
+const loadRejectedMutations: RowLoader = (context, ids) => {
+  const { actor } = context;
+  const filter = hasPermission(actor, 'manageBusiness') ? {} : { staffId: actor.staffId };
+  return findRows(context, RejectedMutation, { id: ids, ...filter });
+};
+
+export const recordSources: Record<RecordType, RowLoader> = {
+  business: async ({ business }) => [business],
+  branch: createLoader(Branch),
+  staff: loadStaff,
+  rejectedMutation: loadRejectedMutations,
+  item: loadItemRecords,
+  stock: loadStock,
+  sale: loadSaleRecords,
+  packageCredit: createLoader(PackageCredit),
+  cashCategory: createLoader(CashCategory),
+  cashEntry: loadCashEntries,
+  shift: createLoader(Shift),
+  customer: createLoader(Customer),
+  pet: createLoader(Pet),
+  room: createLoader(Room),
+  doctorSlot: createLoader(DoctorSlot),
+  booking: loadBookings,
+  visit: createLoader(Visit),
+  visitNote: createLoader(VisitNote),
+  prescription: createLoader(Prescription),
+  attachment: createLoader(MedicalAttachment),
+  charge: createLoader(Charge),
+  doctorFee: createLoader(DoctorFee),
 };

@@ -1,0 +1,30 @@
+import type { components } from './generated';
+
+export type Schemas = components['schemas'];
+
+export type Booking = Schemas['Booking'];
+export type Branch = Schemas['Branch'];
+export type Business = Schemas['Business'];
+export type CashCategory = Schemas['CashCategory'];
+export type CashEntry = Schemas['CashEntry'];
+export type Charge = Schemas['Charge'];
+export type CurrentUser = Schemas['CurrentUser'];
+export type Customer = Schemas['Customer'];
+export type DoctorFee = Schemas['DoctorFee'];
+export type DoctorSlot = Schemas['DoctorSlot'];
+export type Item = Schemas['Item'];
+export type MedicalAttachment = Schemas['MedicalAttachment'];
+export type PackageCredit = Schemas['PackageCredit'];
+export type Payment = Schemas['Payment'];
+export type Pet = Schemas['Pet'];
+export type Prescription = Schemas['Prescription'];
+export type RejectedMutation = Schemas['RejectedMutation'];
+export type Room = Schemas['Room'];
+export type Sale = Schemas['Sale'];
+export type SaleLine = Schemas['SaleLine'];
+export type Shift = Schemas['Shift'];
+export type Staff = Schemas['Staff'];
+export type Stock = Schemas['Stock'];
+export type User = CurrentUser['user'];
+export type Visit = Schemas['Visit'];
+export type VisitNote = Schemas['VisitNote'];

@@ -1,0 +1,3 @@
+import type { Reducers } from './reducer';
+
+export const cashReducers: Reducers = {};
