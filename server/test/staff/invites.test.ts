@@ -19,7 +19,8 @@ const smtpServer = new SMTPServer({
   async onData(stream, _session, callback) {
     const message = await text(stream);
     if (isMailRefused) return callback(new Error('mailbox unavailable'));
-    receivedMessages.push(message);
+    // Undo the soft line breaks of quoted-printable.
+    receivedMessages.push(message.replaceAll('=\r\n', ''));
     callback();
   },
 });
