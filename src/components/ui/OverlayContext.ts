@@ -9,20 +9,17 @@ export interface ConfirmOptions {
   destructive?: boolean;
 }
 
-export interface Toast {
-  show(message: string): void;
-  /** Words a thrown value through its error code. */
-  showError(error: unknown): void;
-}
-
 export interface OverlayActions {
   confirm(options: ConfirmOptions): Promise<boolean>;
-  toast: Toast;
+  showToast(content: ToastContent): void;
   /** Returns the function that unregisters the host. */
   registerHost(hostId: string): () => void;
 }
 
-export type ToastContent = { message: string } | { error: unknown };
+export interface ToastContent {
+  message: string;
+  isError: boolean;
+}
 
 export interface OverlayState {
   activeHostId: string | undefined;
@@ -43,8 +40,4 @@ export function useOverlayContext<Value>(context: Context<Value | null>): Value 
 
 export function useConfirm(): OverlayActions['confirm'] {
   return useOverlayContext(OverlayActionsContext).confirm;
-}
-
-export function useToast(): Toast {
-  return useOverlayContext(OverlayActionsContext).toast;
 }

@@ -21,7 +21,7 @@ export function OverlayHost({ isRoot = false }: { isRoot?: boolean }): ReactElem
   }
   return (
     <>
-      {toastContent && <ToastView content={toastContent} />}
+      {toastContent && <ToastView {...toastContent} />}
       {confirmation && <ConfirmDialog {...confirmation} />}
     </>
   );

@@ -1,4 +1,3 @@
-import { ApiError } from '@domain/errors';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { OverlayActionsContext, OverlayStateContext } from './OverlayContext';
@@ -16,7 +15,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
     if (!toastContent) {
       return undefined;
     }
-    const durationMs = 'error' in toastContent ? ERROR_DURATION_MS : MESSAGE_DURATION_MS;
+    const durationMs = toastContent.isError ? ERROR_DURATION_MS : MESSAGE_DURATION_MS;
     const timer = setTimeout(() => setToastContent(null), durationMs);
     return () => clearTimeout(timer);
   }, [toastContent]);
@@ -31,16 +30,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
           }
           setConfirmation({ ...options, settle });
         }),
-      toast: {
-        show: (message) => setToastContent({ message }),
-        showError: (error) => {
-          // Anything else is a defect, whose cause the generic wording would hide.
-          if (!(error instanceof ApiError)) {
-            console.error(error);
-          }
-          setToastContent({ error });
-        },
-      },
+      showToast: setToastContent,
       registerHost: (hostId) => {
         setHostIds((ids) => [...ids, hostId]);
         return () => setHostIds((ids) => ids.filter((id) => id !== hostId));

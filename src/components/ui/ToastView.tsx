@@ -2,7 +2,6 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useErrorMessage } from '@/i18n';
 import { colors, radii, shadows, sizes, spacing, tones } from '@/theme';
 
 import { Icon } from './Icon';
@@ -11,11 +10,8 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 /** Sits at the top, where neither the keyboard nor a footer bar covers it. */
-export function ToastView({ content }: { content: ToastContent }): ReactElement {
+export function ToastView({ message, isError }: ToastContent): ReactElement {
   const insets = useSafeAreaInsets();
-  const getErrorMessage = useErrorMessage();
-  const isError = 'error' in content;
-  const message = isError ? getErrorMessage(content.error) : content.message;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { useToast } from './OverlayContext';
+import { useToast } from './useToast';
 
 interface PendingAction {
   isPending: boolean;
