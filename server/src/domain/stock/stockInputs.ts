@@ -11,8 +11,11 @@ import {
   shortTextField,
 } from '../fields';
 import { LIMITS } from '../limits';
+import { sumAmounts } from '../money';
 
 export const MAX_DOCUMENT_LINES = 2_000;
+/** A count is dated when it was made, so an older one would change past reports. */
+export const MAX_COUNT_AGE_DAYS = 7;
 
 /** A quantity on the shelf, which may be zero. */
 export const levelQtyField = createDecimalField(3).min(0).max(LIMITS.qty);
@@ -41,7 +44,11 @@ const documentFields = {
 export const deliveryInput = z.object({
   ...documentFields,
   supplier: shortTextField.optional(),
-  lines: createItemListField(qtyLine.extend({ totalCost: amountField })).min(1),
+  lines: createItemListField(qtyLine.extend({ totalCost: amountField }))
+    .min(1)
+    .refine((lines) => sumAmounts(lines.map((line) => line.totalCost)) <= LIMITS.amount, {
+      message: `the sum of totalCost exceeds the limit of ${LIMITS.amount}`,
+    }),
   payment: z
     .object({ account: z.enum(CASH_ACCOUNTS), shiftId: idField.optional() })
     .optional()

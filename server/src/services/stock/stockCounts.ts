@@ -1,5 +1,9 @@
+import { subDays } from 'date-fns';
+
 import { selectRows } from '../../database/queries';
+import { ValidationError } from '../../domain/errors';
 import { subtractQty } from '../../domain/stock/costing';
+import { MAX_COUNT_AGE_DAYS } from '../../domain/stock/stockInputs';
 import type { ReadContext, WriteContext } from '../context';
 import { MovementBatch, type MovementSource } from './MovementBatch';
 
@@ -14,6 +18,18 @@ interface LaterActivity {
   itemId: string;
   qty: number;
   hasCount: boolean;
+}
+
+function getCountTime(line: CountLine, now: Date): Date {
+  const countedAt = new Date(line.countedAt ?? now);
+  if (countedAt < subDays(now, MAX_COUNT_AGE_DAYS)) {
+    throw new ValidationError(
+      'count_too_old',
+      `countedAt ${line.countedAt} is more than ${MAX_COUNT_AGE_DAYS} days ago`,
+      { dayCount: MAX_COUNT_AGE_DAYS },
+    );
+  }
+  return countedAt < now ? countedAt : now;
 }
 
 /** Sums what happened to each item after it was counted. */
@@ -40,10 +56,7 @@ export async function countStock(
   source: MovementSource,
   lines: readonly CountLine[],
 ): Promise<void> {
-  const timedLines = lines.map((line) => {
-    const countedAt = new Date(line.countedAt ?? context.now);
-    return { ...line, countedAt: countedAt < context.now ? countedAt : context.now };
-  });
+  const timedLines = lines.map((line) => ({ ...line, countedAt: getCountTime(line, context.now) }));
   const batch = await MovementBatch.open(context, source, lines);
   const laterActivity = await loadLaterActivity(context, source.branchId, timedLines);
 

@@ -1,5 +1,6 @@
 import { ValidationError } from '../../domain/errors';
-import { multiplyAmount } from '../../domain/money';
+import { multiplyAmount, sumAmounts } from '../../domain/money';
+import { assertPermission } from '../../domain/permissions';
 import type {
   CountInput,
   DeliveryInput,
@@ -7,6 +8,8 @@ import type {
   TransferInput,
   WriteOffInput,
 } from '../../domain/stock/stockInputs';
+import { postCashEntry } from '../cash/postCashEntry';
+import { assertShiftIsOpen } from '../cash/shiftService';
 import type { WriteContext } from '../context';
 import { getActiveBranch } from '../scope';
 import { MovementBatch, type MovementSource } from './MovementBatch';
@@ -23,10 +26,28 @@ export function toMovementSource(document: {
   return { documentId: document.id, branchId: document.branchId, note: document.note };
 }
 
+async function postDeliveryPayment(context: WriteContext, input: DeliveryInput): Promise<void> {
+  const { id, branchId, payment } = input;
+  const totalCost = sumAmounts(input.lines.map((line) => line.totalCost));
+  if (!payment || totalCost === 0) return;
+
+  if (payment.shiftId) assertPermission(context.actor, 'manageCash');
+  await assertShiftIsOpen(context, branchId, payment.shiftId);
+  await postCashEntry(context, {
+    ...payment,
+    id,
+    branchId,
+    cashClass: 'stock_purchase',
+    amount: -totalCost,
+    note: [input.supplier, input.note].filter(Boolean).join(' · '),
+  });
+}
+
 export async function postDelivery(context: WriteContext, input: DeliveryInput): Promise<void> {
   await getActiveBranch(context, input.branchId);
   const source = { ...toMovementSource(input), supplier: input.supplier };
   await receiveItems(context, { ...source, reason: 'receipt' }, input.lines);
+  await postDeliveryPayment(context, input);
 }
 
 export function postCount(context: WriteContext, input: CountInput): Promise<void> {
