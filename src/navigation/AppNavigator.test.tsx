@@ -6,6 +6,9 @@ import { SessionContext } from '@/contexts/SessionContext';
 
 import { AppNavigator } from './AppNavigator';
 
+// The tab navigator updates its state from a timer after each switch.
+jest.useFakeTimers();
+
 function HomeScreen({ navigation }) {
   return (
     <Screen title="Today">
