@@ -24,7 +24,7 @@ CREATE TABLE visits (
   admitted_at timestamptz,
   discharged_at timestamptz
 );
-CREATE INDEX ON visits (pet_id, created_at);
+CREATE INDEX ON visits (pet_id, created_at, id);
 CREATE INDEX ON visits (business_id, branch_id) WHERE status IN ('open', 'admitted');
 
 CREATE TABLE visit_notes (
@@ -33,13 +33,14 @@ CREATE TABLE visit_notes (
   pet_id uuid NOT NULL REFERENCES pets,
   visit_id uuid REFERENCES visits,
   kind text NOT NULL CHECK (kind IN ('note', 'progress', 'correction')),
+  field text,
   date date NOT NULL,
   text text NOT NULL,
   author_id uuid NOT NULL REFERENCES staff,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON visit_notes (pet_id, created_at);
-CREATE INDEX ON visit_notes (visit_id);
+CREATE INDEX ON visit_notes (pet_id, created_at, id) WHERE visit_id IS NULL;
+CREATE INDEX ON visit_notes (visit_id) WHERE visit_id IS NOT NULL;
 
 CREATE TABLE prescriptions (
   id uuid PRIMARY KEY,
@@ -49,6 +50,7 @@ CREATE TABLE prescriptions (
   item_type text NOT NULL CHECK (item_type IN ('drug', 'compound')),
   item_id uuid NOT NULL REFERENCES items,
   name text NOT NULL,
+  unit text NOT NULL,
   qty numeric(12, 3) NOT NULL CHECK (qty > 0),
   dosage text NOT NULL,
   created_at timestamptz NOT NULL
@@ -65,5 +67,6 @@ CREATE TABLE medical_attachments (
   author_id uuid NOT NULL REFERENCES staff,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON medical_attachments (pet_id, created_at);
+CREATE INDEX ON medical_attachments (pet_id, created_at, id) WHERE visit_id IS NULL;
+CREATE INDEX ON medical_attachments (visit_id) WHERE visit_id IS NOT NULL;
 `;

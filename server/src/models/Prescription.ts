@@ -19,6 +19,7 @@ export class Prescription extends Model<
   declare itemType: MedicineType;
   declare itemId: string;
   declare name: string;
+  declare unit: string;
   declare qty: number;
   declare dosage: string;
   declare createdAt: Date;
@@ -34,6 +35,7 @@ export function initPrescription(sequelize: Sequelize): void {
       itemType: DataTypes.TEXT,
       itemId: DataTypes.UUID,
       name: DataTypes.TEXT,
+      unit: DataTypes.TEXT,
       qty: DataTypes.DECIMAL,
       dosage: DataTypes.TEXT,
       createdAt: DataTypes.DATE,

@@ -6,6 +6,7 @@ import type {
   Sequelize,
 } from 'sequelize';
 
+import type { VisitField } from '../domain/clinic/examination';
 import type { NoteKind } from '../domain/enums';
 
 export class VisitNote extends Model<
@@ -17,6 +18,7 @@ export class VisitNote extends Model<
   declare petId: string;
   declare visitId: string | null;
   declare kind: NoteKind;
+  declare field: VisitField | null;
   declare date: string;
   declare text: string;
   declare authorId: string;
@@ -31,6 +33,7 @@ export function initVisitNote(sequelize: Sequelize): void {
       petId: DataTypes.UUID,
       visitId: DataTypes.UUID,
       kind: DataTypes.TEXT,
+      field: DataTypes.TEXT,
       date: DataTypes.DATEONLY,
       text: DataTypes.TEXT,
       authorId: DataTypes.UUID,

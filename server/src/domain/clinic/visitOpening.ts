@@ -7,6 +7,7 @@ import {
 import { toBusinessDate } from '../dates';
 import { deriveId } from '../ids';
 import type { RecordOf } from '../records';
+import { hasVisitEnded } from './visitStatus';
 
 type Visit = RecordOf<'visit'>;
 
@@ -31,7 +32,7 @@ export function buildVisitChargeSource(
     branchId: visit.branchId,
     petId: visit.petId,
     customerId,
-    billable: visit.status === 'finished' || visit.status === 'discharged',
+    billable: hasVisitEnded(visit),
     createdAt,
   };
 }

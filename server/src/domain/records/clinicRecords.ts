@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { BODY_SYSTEMS, VISIT_FIELDS } from '../clinic/examination';
 import { MEDICINE_TYPES, NOTE_KINDS, VISIT_MODES, VISIT_STATUSES } from '../enums';
 
 const vitalsSchema = z.object({
@@ -9,7 +10,8 @@ const vitalsSchema = z.object({
   respRate: z.number().nullable(),
 });
 
-const examFindingSchema = z.object({ system: z.string(), finding: z.string() });
+/** An empty `finding` means normal. A system that was not examined has no entry. */
+const examFindingSchema = z.object({ system: z.enum(BODY_SYSTEMS), finding: z.string() });
 
 /** The room that an inpatient occupies from the night of `fromDate`. */
 const roomAssignmentSchema = z.object({
@@ -51,6 +53,8 @@ export const visitNoteRecord = z
     petId: z.string(),
     visitId: z.string().nullable(),
     kind: z.enum(NOTE_KINDS),
+    /** The visit's field, when the text reached the server after the visit had ended. */
+    field: z.enum(VISIT_FIELDS).nullable(),
     date: z.string(),
     text: z.string(),
     authorId: z.string(),
@@ -66,6 +70,7 @@ export const prescriptionRecord = z
     itemType: z.enum(MEDICINE_TYPES),
     itemId: z.string(),
     name: z.string(),
+    unit: z.string(),
     qty: z.number(),
     dosage: z.string(),
     createdAt: z.string(),

@@ -7,7 +7,7 @@ import { assertChargePrice } from '../charges/chargePrices';
 import { createCharge } from '../charges/chargeService';
 import type { WriteContext } from '../context';
 import { findOwnedRow, getBranch, getOwnedRow } from '../scope';
-import { trackVisit } from './visitTracking';
+import { toVisitColumns, trackVisit } from './visitStore';
 
 export interface OpenVisitInput {
   id: string;
@@ -54,15 +54,7 @@ export async function openVisit(context: WriteContext, input: OpenVisitInput): P
   });
 
   const row = await Visit.create(
-    {
-      ...visit,
-      businessId: context.business.id,
-      createdAt: input.occurredAt,
-      startedAt: null,
-      finishedAt: null,
-      admittedAt: null,
-      dischargedAt: null,
-    },
+    { ...toVisitColumns(visit), businessId: context.business.id },
     { transaction: context.transaction },
   );
   trackVisit(context, row);
