@@ -15,6 +15,8 @@ import type { PayloadOf } from '../../domain/mutations';
 import { Pet } from '../../models/Pet';
 import { Room } from '../../models/Room';
 import { Visit } from '../../models/Visit';
+import { clearResolvedConflicts } from '../bookings/bookingState';
+import { refuseOrFlagFullRoom } from '../bookings/roomService';
 import { assertChargePrice } from '../charges/chargePrices';
 import { createCharge } from '../charges/chargeService';
 import { getBranch, getBusinessDate, getOwnedRow, loadOwnedRows } from '../scope';
@@ -24,7 +26,7 @@ import { updateVisitBooking } from './visitBooking';
 import { creditServiceCharge } from './visitChargeService';
 import { getVisit, saveVisit, type VisitRecord } from './visitStore';
 
-async function assertRoomAvailable(
+async function checkRoom(
   context: MutationContext,
   visit: VisitRecord,
   { roomId, dailyRate }: PayloadOf<'visit.changeRoom'>,
@@ -33,10 +35,12 @@ async function assertRoomAvailable(
   if (room.branchId !== visit.branchId) {
     throw new ValidationError('invalid_input', `room ${roomId} is not in branch ${visit.branchId}`);
   }
-  await assertChargePrice(context, { id: room.id, name: room.name, price: room.dailyRate }, dailyRate);
-
-  // A pet that was placed while offline is already in the room.
-  if (!context.offlineCreated) await assertRoomHasSpace(context, room);
+  await assertChargePrice(
+    context,
+    { id: room.id, name: room.name, price: room.dailyRate },
+    dailyRate,
+  );
+  await refuseOrFlagFullRoom(context, room, visit.petId);
 }
 
 async function assertNotAdmitted(context: MutationContext, petId: string): Promise<void> {
@@ -69,7 +73,7 @@ export async function admitPet(
   if (visit.mode === 'inpatient') return;
   assertVisitStatus(visit, 'open');
   if (!context.offlineCreated) await assertNotAdmitted(context, visit.petId);
-  await assertRoomAvailable(context, visit, payload);
+  await checkRoom(context, visit, payload);
 
   const { timeZone } = await getBranch(context, visit.branchId);
   const admittedAt = resolveAdmissionTime(context, payload.admittedAt);
@@ -85,10 +89,11 @@ export async function changeRoom(
   const visit = await getVisit(context, payload.id);
   if (visit.roomId === payload.roomId) return;
   assertVisitStatus(visit, 'admitted');
-  await assertRoomAvailable(context, visit, payload);
+  await checkRoom(context, visit, payload);
 
   const fromDate = await getBusinessDate(context, visit.branchId, context.occurredAt);
   await saveVisit(context, changeVisitRoom(visit, payload, fromDate));
+  await clearResolvedConflicts(context);
 }
 
 export async function dischargePet(
@@ -102,6 +107,7 @@ export async function dischargePet(
   const dischargedAt = context.occurredAt.toISOString();
   const visit = dischargeVisit(admittedVisit, dischargedAt);
   await closeVisit(context, visit);
+  await clearResolvedConflicts(context);
 
   const pet = await getOwnedRow(context, Pet, visit.petId);
   const roomIds = visit.roomAssignments.map((assignment) => assignment.roomId);
