@@ -18,7 +18,7 @@ test('the app starts without a script error or a blocked resource', async ({ pag
 test.describe('after one visit online', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  for (const path of ['/app/', '/app/reports/sales']) {
+  for (const path of ['/app', '/app/reports/sales']) {
     test(`${path} loads offline`, async ({ page, context }) => {
       await page.goto('./');
       await page.waitForFunction(() => navigator.serviceWorker.controller !== null);

@@ -39,6 +39,7 @@ export function createWebServer(
       E2E_DATABASE_URL: databaseUrl,
       PORT: String(SERVER_PORT),
       SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}`,
+      LOG_LEVEL: 'warn',
       MAIL_FROM: 'pawtally@example.test',
       WEB_DIRECTORY: path.join(ROOT_DIRECTORY, 'dist'),
     },
