@@ -1,5 +1,6 @@
 import type { BusinessInput, LoginInput, RegisterInput } from '@domain/accountInputs';
 import { getCurrencyExponent } from '@domain/currencies';
+import type { Role } from '@domain/enums';
 import { ConflictError, ForbiddenError, UnauthorizedError } from '@domain/errors';
 import { v4 as createUuid } from 'uuid';
 
@@ -69,6 +70,15 @@ export class FakeAccounts {
     }
     this.usersByEmail.set(input.email, { id: createUuid(), ...input });
     return this.logIn(input);
+  }
+
+  /** Registers a user as staff in the business of `token`'s user. Returns their token. */
+  addColleague(token: string, role: Role, branchIds: string[]): string {
+    const { business, staff } = getMembership(this.getUser(token));
+    const staffId = createUuid();
+    const profile = { name: `Test ${role}`, email: `${staffId}@example.com` };
+    business.putRecord('staff', { ...staff, ...profile, id: staffId, role, branchIds });
+    return this.registerUser({ ...profile, password: staffId, membership: { business, staffId } });
   }
 
   logIn({ email, password }: LoginInput): string {

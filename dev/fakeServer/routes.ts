@@ -90,7 +90,10 @@ export function createRoutes(accounts: FakeAccounts, clock: Clock): FakeRoutes {
       const { business, staff } = getMembership(accounts.getUser(token));
       const { deviceId, mutations } = parseInput(pushBody, body);
       const response = business.pushMutations(staff, deviceId, mutations, getNow());
-      return createJsonResponse(response, response.results.at(-1)?.status ?? 200);
+      return createJsonResponse(
+        response,
+        response.results.find(({ error }) => error)?.status ?? 200,
+      );
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { ApiError } from '@domain/errors';
 import { createStore } from 'zustand/vanilla';
 
-import { createApiClient, isConnectionError } from '@/api/client';
+import { createApiClient, hasErrorCode, isConnectionError } from '@/api/client';
 import { createMutex } from '@/platform/mutex';
 import { StorageFullError } from '@/platform/StorageFullError';
 import type { Unsubscribe } from '@/platform/types';
@@ -86,6 +86,7 @@ export class SyncClient {
         if (!signal?.aborted) {
           this.store.setState({ pullError: error, isOnline: !isConnectionError(error) });
         }
+        if (hasErrorCode(error, 'staff_deactivated')) await this.eraseReplica();
         throw error;
       }
     });
@@ -103,11 +104,7 @@ export class SyncClient {
 
   /** Removes the copy and keeps the queue. */
   eraseCopy(): Promise<void> {
-    return this.runInTab(PULL_LOCK_NAME, async () => {
-      const erasure = this.replica.erase();
-      this.publishState();
-      await erasure;
-    });
+    return this.runInTab(PULL_LOCK_NAME, () => this.eraseReplica());
   }
 
   handleUnauthorized({ code }: ApiError): void {
@@ -118,6 +115,12 @@ export class SyncClient {
   subscribeToPulls(listener: (event: PullEvent) => void): Unsubscribe {
     this.pullListeners.add(listener);
     return () => this.pullListeners.delete(listener);
+  }
+
+  private async eraseReplica(): Promise<void> {
+    const erasure = this.replica.erase();
+    this.publishState();
+    await erasure;
   }
 
   private async applyPages(pages: PulledPages, isReconnect: boolean): Promise<void> {

@@ -45,9 +45,6 @@ export class SyncEngine {
   /** Call once, after `client.load()`. */
   start(): void {
     this.unsubscribe = this.client.store.subscribe((state, previousState) => {
-      if (state.access === 'deactivated' && previousState.access !== 'deactivated') {
-        void this.client.eraseCopy();
-      }
       if (!state.isOnline && previousState.isOnline) this.interruptLongPoll();
     });
     this.pullLoop.start();

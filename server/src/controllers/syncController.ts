@@ -40,7 +40,7 @@ export async function pushMutations({
   const result = await runWriteTransaction(context, (writeContext) =>
     pushService.pushMutations(writeContext, body),
   );
-  response.status(result.results.at(-1)?.status ?? 200);
+  response.status(result.results.find(({ error }) => error)?.status ?? 200);
   return result;
 }
 

@@ -20,3 +20,12 @@ export async function claimOperation(
   );
   return insertedRows.length > 0;
 }
+
+export async function isOperationApplied(context: WriteContext, id: string): Promise<boolean> {
+  const rows = await selectRows(
+    context,
+    'SELECT FROM applied_operations WHERE business_id = $businessId AND id = $id',
+    { businessId: context.business.id, id },
+  );
+  return rows.length > 0;
+}

@@ -1,5 +1,5 @@
 import { fetchAccount, type Account } from '@/api/account';
-import { createApiClient, hasErrorCode, type ApiClient } from '@/api/client';
+import { createApiClient, isConnectionError, type ApiClient } from '@/api/client';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';
 
@@ -14,12 +14,13 @@ export function useJoinRequest<Input>(
   const { startSession } = useAccount();
 
   return useAuthRequest(async (input: Input) => {
-    try {
-      await request(createApiClient({ ...services, token: account.token }), input);
-    } catch (error) {
-      // An earlier attempt succeeded, but its answer was lost.
-      if (!hasErrorCode(error, 'already_in_business')) throw error;
-    }
-    await startSession(await fetchAccount(services, account.token));
+    const api = createApiClient({ ...services, token: account.token });
+    const [outcome] = await Promise.allSettled([request(api, input)]);
+    if (outcome.status === 'rejected' && isConnectionError(outcome.reason)) throw outcome.reason;
+
+    // A refusal does not matter if an earlier attempt, whose answer was lost, succeeded.
+    const currentAccount = await fetchAccount(services, account.token);
+    if (outcome.status === 'rejected' && !currentAccount.membership) throw outcome.reason;
+    await startSession(currentAccount);
   });
 }

@@ -131,6 +131,10 @@ export const messages = {
 };
 
 export const errors = {
+  too_many_attempts: 'Too many wrong tries. Wait {{minutes}} minutes and try again.',
+  invalid_code: 'This code is wrong, used or too old. Check it, or ask for a new one.',
+  invite_expired: 'This invite has expired. Ask the Owner to send it again.',
+  invite_email_mismatch: 'This invite was sent to another address. Sign out and use that one.',
   invalid_credentials: 'The e-mail or password is wrong.',
   email_taken: 'This e-mail already has an account. Sign in instead.',
   invalid_token: 'You were signed out. Sign in again; anything saved on this device is kept.',

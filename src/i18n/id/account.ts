@@ -133,6 +133,13 @@ export const messages: typeof en.messages = {
 };
 
 export const errors: typeof en.errors = {
+  too_many_attempts:
+    'Terlalu banyak percobaan yang salah. Tunggu {{minutes}} menit lalu coba lagi.',
+  invalid_code:
+    'Kode ini salah, sudah dipakai, atau kedaluwarsa. Periksa lagi atau minta kode baru.',
+  invite_expired: 'Undangan ini kedaluwarsa. Minta Pemilik mengirim ulang.',
+  invite_email_mismatch:
+    'Undangan ini dikirim ke alamat lain. Keluar lalu gunakan alamat tersebut.',
   invalid_credentials: 'E-mail atau kata sandi salah.',
   email_taken: 'E-mail ini sudah punya akun. Silakan masuk.',
   invalid_token: 'Anda telah keluar. Masuk lagi; semua yang tersimpan di perangkat ini tetap ada.',

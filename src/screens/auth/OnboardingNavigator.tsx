@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import type { Account } from '@/api/account';
 import { navigationTheme } from '@/navigation/navigationTheme';
 
+import { AcceptInviteScreen } from './AcceptInviteScreen';
 import { CreateBusinessScreen } from './CreateBusinessScreen';
 import type { OnboardingParamList } from './routes';
 import { WelcomeScreen } from './WelcomeScreen';
@@ -21,6 +22,9 @@ export function OnboardingNavigator({ account }: { account: Account }): ReactEle
         </Stack.Screen>
         <Stack.Screen name="CreateBusiness">
           {(props) => <CreateBusinessScreen {...props} account={account} />}
+        </Stack.Screen>
+        <Stack.Screen name="AcceptInvite">
+          {(props) => <AcceptInviteScreen {...props} account={account} />}
         </Stack.Screen>
       </Stack.Navigator>
     </NavigationContainer>

@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 
 import { navigationTheme } from '@/navigation/navigationTheme';
 
-import type { SignInParamList } from './routes';
+import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 import { RegisterScreen } from './RegisterScreen';
+import { ResetPasswordScreen } from './ResetPasswordScreen';
+import type { SignInParamList } from './routes';
 import { SignInScreen } from './SignInScreen';
 
 const Stack = createNativeStackNavigator<SignInParamList>();
@@ -17,6 +19,8 @@ export function SignInNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Register" component={RegisterScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,7 +6,7 @@ import { logIn } from '@/api/account';
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { RequestErrorBanner } from '@/components/auth/RequestErrorBanner';
 import { useAuthRequest } from '@/components/auth/useAuthRequest';
-import { Banner, Button, FormTextField, useZodForm } from '@/components/ui';
+import { Banner, Button, FormTextField, Row, useZodForm } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useErrorMessage } from '@/i18n';
@@ -18,7 +18,10 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>): React
   const getErrorMessage = useErrorMessage();
   const { SignInShortcuts, ...server } = useServices();
   const { state, startSession } = useAccount();
-  const { control, handleSubmit, setFocus } = useZodForm(loginInput, { email: '', password: '' });
+  const { control, handleSubmit, getValues, setFocus } = useZodForm(loginInput, {
+    email: '',
+    password: '',
+  });
   const { send, isPending, error } = useAuthRequest(async (input: LoginInput) =>
     startSession(await logIn(server, input)),
   );
@@ -33,11 +36,20 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>): React
       action={<Button label={t('account.signIn.action')} loading={isPending} onPress={submit} />}
       footnote={
         <>
-          <Button
-            variant="ghost"
-            label={t('account.signIn.register')}
-            onPress={() => navigation.navigate('Register')}
-          />
+          <Row justify="center" gap="none" wrap>
+            <Button
+              variant="ghost"
+              size="small"
+              label={t('account.signIn.forgotPassword')}
+              onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+            />
+            <Button
+              variant="ghost"
+              size="small"
+              label={t('account.signIn.register')}
+              onPress={() => navigation.navigate('Register')}
+            />
+          </Row>
           {SignInShortcuts && (
             <SignInShortcuts onSignIn={(email, password) => void send({ email, password })} />
           )}

@@ -27,6 +27,13 @@ export function WelcomeScreen({
           subtitle={t('account.welcome.createHint')}
           onPress={() => navigation.navigate('CreateBusiness')}
         />
+        <ListRow
+          icon="mail-open-outline"
+          tone="clinic"
+          title={t('account.welcome.join')}
+          subtitle={t('account.welcome.joinHint')}
+          onPress={() => navigation.navigate('AcceptInvite')}
+        />
       </ListCard>
       <Button variant="ghost" label={t('navigation.signOut')} onPress={() => endSession(account)} />
     </AuthLayout>

@@ -5,6 +5,7 @@ import type { Account } from '@/api/account';
 export type SignInParamList = {
   SignIn: undefined;
   Register: undefined;
+  ForgotPassword: { email: string };
   ResetPassword: { email: string };
 };
 

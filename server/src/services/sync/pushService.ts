@@ -4,6 +4,7 @@ import type { MutationEnvelope } from '../../domain/mutations';
 import type { Device } from '../../models/Device';
 import type { MutationResult, PushBody, PushResponse } from '../../schemas/syncSchemas';
 import type { WriteContext } from '../context';
+import { isOperationApplied } from '../idempotency';
 import { applyMutation } from './applyMutation';
 import { saveChanges } from './changeLog';
 import { getDevice } from './deviceService';
@@ -67,7 +68,10 @@ async function rejectAll(
   );
   const results: MutationResult[] = [];
   for (const mutation of mutations) {
-    results.push(await rejectMutation(context, device, mutation, error));
+    // Its first answer may have been lost, before the deactivation.
+    if (await isOperationApplied(context, mutation.id))
+      results.push({ id: mutation.id, status: 200 });
+    else results.push(await rejectMutation(context, device, mutation, error));
   }
   return results;
 }
@@ -84,5 +88,9 @@ export async function pushMutations(
   const acceptedIds = results.filter((result) => !result.error).map((result) => result.id);
   await resolveAcceptedRejections(context, acceptedIds);
   await saveChanges(context);
-  return { version: context.business.version, results, ...results.at(-1)?.error };
+  return {
+    version: context.business.version,
+    results,
+    ...results.find((result) => result.error)?.error,
+  };
 }

@@ -62,11 +62,18 @@ const loadStock: RowLoader = async (context, ids) => {
   return rows.map((row) => ({ ...row, value: undefined }));
 };
 
-/** Other staff receive their own entries: the rest would reveal costs, fees and drawings. */
-const loadCashEntries: RowLoader = (context, ids) => {
+/**
+ * Other staff receive their own entries, and the bare amounts of those that count towards a shift's
+ * expected cash. The rest would reveal costs, fees and drawings.
+ */
+const loadCashEntries: RowLoader = async (context, ids) => {
   const { actor } = context;
-  const filter = hasPermission(actor, 'manageCash') ? {} : { actorId: actor.staffId };
-  return findRows(context, CashEntry, { id: ids, ...filter });
+  const rows = await findRows(context, CashEntry, { id: ids });
+  if (hasPermission(actor, 'manageCash')) return rows;
+
+  return rows
+    .filter((row) => row.actorId === actor.staffId || row.shiftId)
+    .map((row) => (row.actorId === actor.staffId ? row : { ...row, doctorId: null, note: '' }));
 };
 
 const loadBookings: RowLoader = (context, ids) =>

@@ -1,4 +1,3 @@
-import { selectRows } from '../../database/queries';
 import { toBusinessDate } from '../../domain/dates';
 import type { RejectionStatus } from '../../domain/enums';
 import { ConflictError, type ApiError } from '../../domain/errors';
@@ -11,7 +10,7 @@ import { applyMutation } from './applyMutation';
 import { trackChange } from './changeLog';
 import { getDevice } from './deviceService';
 
-/** Keeps a rejected mutation for the Owner, unless it is stored or was applied already. */
+/** Keeps a rejected mutation for the Owner, unless it is stored already. */
 export async function storeRejectedMutation(
   context: WriteContext,
   device: Device,
@@ -19,13 +18,6 @@ export async function storeRejectedMutation(
   error: ApiError,
 ): Promise<void> {
   const { business, transaction } = context;
-  const appliedRows = await selectRows(
-    context,
-    'SELECT FROM applied_operations WHERE business_id = $businessId AND id = $id',
-    { businessId: business.id, id: mutation.id },
-  );
-  if (appliedRows.length > 0) return;
-
   const [, isCreated] = await RejectedMutation.findCreateFind({
     where: { id: mutation.id },
     defaults: {
