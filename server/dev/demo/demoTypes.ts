@@ -1,0 +1,44 @@
+import type { ItemType } from '../../src/domain/enums';
+import type { Room } from '../../src/models/Room';
+import type { DemoUser, Simulation } from './Simulation';
+
+export interface DemoItem {
+  id: string;
+  type: ItemType;
+  name: string;
+  price: number;
+  cost: number;
+  durationMin: number;
+  /** Relative share of counter sales. */
+  weight: number;
+}
+
+export interface DemoPet {
+  id: string;
+  customerId: string;
+  species: string;
+  weightKg: number;
+}
+
+export interface DemoBranch {
+  id: string;
+  code: string;
+  salesShare: number;
+  cashier: DemoUser;
+  doctors: DemoUser[];
+  groomer: DemoUser;
+  rooms: Room[];
+  pets: DemoPet[];
+  shiftId: string | null;
+  drawerCash: number;
+  saleCount: number;
+}
+
+export interface Demo {
+  simulation: Simulation;
+  owner: DemoUser;
+  inventory: DemoUser;
+  branches: DemoBranch[];
+  items: DemoItem[];
+  categoryIds: Map<string, string>;
+}
