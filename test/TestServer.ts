@@ -72,6 +72,17 @@ export class TestServer extends FakeServer {
     this.business.plannedRejections.push(error);
   }
 
+  /** Handles the next push, but its reply never arrives. */
+  loseNextPushReply(): void {
+    const handlePush = this.routes['POST /sync'];
+    if (!handlePush) throw new Error('POST /sync is not a route');
+    this.routes['POST /sync'] = (request) => {
+      this.routes['POST /sync'] = handlePush;
+      handlePush(request);
+      throw new TypeError('The reply was lost');
+    };
+  }
+
   /** The options for a new device of TEST_USER. */
   createSyncOptions(): SyncOptions & { storage: MemoryStorage } {
     return {

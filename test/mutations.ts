@@ -1,8 +1,11 @@
+import type { PayloadOf } from '@domain/mutations';
 import { v4 as createUuid } from 'uuid';
 
 import type { UnnumberedSale } from '@/sync/MutationWriter';
 
 import { TEST_BRANCH_ID, TEST_ITEM_ID } from './records';
+
+export const SAVED_OFFLINE = { offlineCreated: true, shownAsSaved: true };
 
 /** A cash sale of one product, without tax. */
 export function createSale(
@@ -21,4 +24,11 @@ export function createSale(
     total,
     payments: [{ method: 'cash', amount: total }],
   };
+}
+
+export function createCustomer(
+  name: string,
+  id: string = createUuid(),
+): PayloadOf<'customer.create'> {
+  return { id, name, phone: '', email: null, notes: '', noMarketing: false };
 }

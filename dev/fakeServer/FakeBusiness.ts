@@ -27,9 +27,8 @@ interface VersionedChange extends RecordChange {
 
 type FakePage = Omit<Schemas['PullResponse'], 'records'> & { records: unknown[] };
 
-function isVisible(staff: Staff, { type, id, data }: RecordChange): boolean {
+function isVisible(staff: Staff, { type, data }: RecordChange): boolean {
   if (!canReceiveRecords(staff, type)) return false;
-  if (type === 'branch') return worksInBranch(staff, id);
   return !data || !('branchId' in data) || worksInBranch(staff, data.branchId);
 }
 
@@ -51,7 +50,7 @@ export class FakeBusiness {
   epoch = 1;
   private version = 0;
   private readonly changesByKey = new Map<string, VersionedChange>();
-  private readonly deviceIds = new Set<string>();
+  readonly deviceIds = new Set<string>();
 
   constructor(readonly id: string) {}
 

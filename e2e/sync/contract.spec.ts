@@ -6,7 +6,7 @@ import {
   bookGroomer,
   connectGroomer,
   createApi,
-  createCustomer,
+  createCustomerMutation,
   createMutation,
   createOwner,
   registerUser,
@@ -54,7 +54,7 @@ for (const target of TARGETS) {
     test('sends only what changed after the cursor', async () => {
       const owner = await createOwner(target);
       const { cursor } = await owner.pull();
-      await owner.push(createCustomer('Dewi'));
+      await owner.push(createCustomerMutation('Dewi'));
 
       const page = await owner.pull(cursor);
 
@@ -69,14 +69,14 @@ for (const target of TARGETS) {
       const owner = await createOwner(target);
       const longPoll = owner.pull((await owner.pull()).cursor, 15);
 
-      const { version } = await owner.push(createCustomer('Dewi'));
+      const { version } = await owner.push(createCustomerMutation('Dewi'));
 
       expect(await longPoll).toMatchObject({ version, records: [{ type: 'customer' }] });
     });
 
     test('accepts a replay and changes nothing', async () => {
       const owner = await createOwner(target);
-      const mutation = createCustomer('Dewi');
+      const mutation = createCustomerMutation('Dewi');
       const { version } = await owner.push(mutation);
 
       const replay = await owner.push(mutation);
@@ -87,7 +87,11 @@ for (const target of TARGETS) {
     test('stops at the first rejection and keeps what came before', async () => {
       const owner = await createOwner(target);
 
-      const push = owner.push(createCustomer('Dewi'), createCustomer(''), createCustomer('Budi'));
+      const push = owner.push(
+        createCustomerMutation('Dewi'),
+        createCustomerMutation(''),
+        createCustomerMutation('Budi'),
+      );
 
       await expect(push).rejects.toMatchObject({
         status: 422,
@@ -108,7 +112,7 @@ for (const target of TARGETS) {
       const owner = await createOwner(target);
       const groomer = await connectGroomer(target, owner);
 
-      await expect(groomer.push(createCustomer('Dewi'))).rejects.toMatchObject({
+      await expect(groomer.push(createCustomerMutation('Dewi'))).rejects.toMatchObject({
         status: 403,
         code: 'permission_denied',
       });
@@ -117,7 +121,7 @@ for (const target of TARGETS) {
     test('keeps a rejected offline mutation for the Owner', async () => {
       const owner = await createOwner(target);
       const groomer = await connectGroomer(target, owner);
-      const mutation = { ...createCustomer('Dewi'), offlineCreated: true };
+      const mutation = { ...createCustomerMutation('Dewi'), offlineCreated: true };
 
       await Promise.allSettled([groomer.push(mutation)]);
 

@@ -1,11 +1,11 @@
 import { expect, test } from '@playwright/test';
 
 import { createApiClient, readData } from '@/api/client';
-import { createSale } from '@test/mutations';
+import { createSale, SAVED_OFFLINE } from '@test/mutations';
 import { MemoryStorage } from '@test/MemoryStorage';
 
 import { createUniqueEmail, TEST_PASSWORD } from '../support/api';
-import { createDeviceOptions, openSyncedClient, SAVED_OFFLINE } from './support/devices';
+import { createDeviceOptions, openSyncedClient } from './support/devices';
 import { RestorableServer } from './support/RestorableServer';
 
 const server = new RestorableServer();

@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { worksInBranch } from '@domain/permissions';
 import { calculateSaleTotals } from '@domain/sales/saleTotals';
 
+import { createMutex } from '@/platform/mutex';
 import type { SyncClient } from '@/sync/SyncClient';
 import type { SyncOptions } from '@/sync/syncOptions';
-import { createMutex } from '@/platform/mutex';
+import { SAVED_OFFLINE } from '@test/mutations';
 
 import {
   callApi,
@@ -16,7 +17,7 @@ import {
   receiveStock,
   type TestBusiness,
 } from '../../support/api';
-import { createDeviceOptions, SAVED_OFFLINE } from './devices';
+import { createDeviceOptions } from './devices';
 import type { Step } from './scenario';
 import { NO_FAULTS, sendAndDiscard, SimulatedTab } from './SimulatedTab';
 

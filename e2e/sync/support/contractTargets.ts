@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient, readData, type ApiClient, type ApiConnection } from '@/api/client';
 import type { Schemas } from '@/api/types';
 import { FAKE_API_URL, FakeServer } from '@dev/fakeServer';
+import { createCustomer } from '@test/mutations';
 
 import {
   createItem,
@@ -65,9 +66,8 @@ export function createMutation(type: string, payload: object, offlineCreated = f
   return { id: randomUUID(), type, createdAt, offlineCreated, payload } as Mutation;
 }
 
-export function createCustomer(name: string, id: string = randomUUID()): Mutation {
-  const contact = { phone: '', email: null, notes: '', noMarketing: false };
-  return createMutation('customer.create', { id, name, ...contact });
+export function createCustomerMutation(name: string, id?: string): Mutation {
+  return createMutation('customer.create', createCustomer(name, id));
 }
 
 async function connectDevice(api: ApiClient): Promise<Device> {
@@ -129,7 +129,7 @@ export async function bookGroomer(target: Target, owner: Owner): Promise<object>
     note: '',
   };
   await owner.push(
-    createCustomer('Dewi', customerId),
+    createCustomerMutation('Dewi', customerId),
     createMutation('pet.create', pet),
     createMutation('booking.create', { ...booking, id: randomUUID() }),
   );

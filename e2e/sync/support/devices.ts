@@ -7,8 +7,6 @@ import { MemoryStorage } from '@test/MemoryStorage';
 
 import { SERVER_URL } from '../../support/settings';
 
-export const SAVED_OFFLINE = { offlineCreated: true, shownAsSaved: true };
-
 /** The options with which the app's sync code runs in Node, as a new device of `user`. */
 export async function createDeviceOptions(
   { token }: { token: string },
