@@ -1,4 +1,4 @@
-import type { ItemType } from '../../src/domain/enums';
+import type { ItemType, ServiceCategory } from '../../src/domain/enums';
 import type { Room } from '../../src/models/Room';
 import type { DemoUser, Simulation } from './Simulation';
 
@@ -8,6 +8,7 @@ export interface DemoItem {
   name: string;
   price: number;
   cost: number;
+  serviceCategory?: ServiceCategory;
   durationMin: number;
   /** Relative share of counter sales. */
   weight: number;
@@ -30,7 +31,8 @@ export interface DemoBranch {
   rooms: Room[];
   pets: DemoPet[];
   shiftId: string | null;
-  drawerCash: number;
+  /** The sum of its shifts' over and short amounts. */
+  drawerDifference: number;
   saleCount: number;
 }
 

@@ -4,19 +4,21 @@ import { addDaysToDate, countDaysBetween, getWeekday } from '../../src/domain/da
 import { OUTPATIENT_CASES } from './data/clinicCases';
 import type { Demo, DemoBranch } from './demoTypes';
 import { bookClinic, bookGrooming, bookStay, GROOMING_SERVICES } from './simulateBookings';
-import { closeShift, openShift, payDoctors, payMonthlyCosts } from './simulateCash';
+import { closeShift, depositTakings, openShift, payDoctors, payMonthlyCosts } from './simulateCash';
 import { admitPet, openWalkIn, scheduleOutpatientCare } from './simulateClinic';
 import { sellProducts, sellService } from './simulateSales';
 import { auditStock, reorderStock } from './simulateStock';
 import { toInstant } from './Simulation';
 
-const SALES_PER_DAY = 13;
+const SALES_PER_DAY = 12.4;
 const WEEKDAY_FACTORS = [1.4, 0.8, 0.75, 0.8, 0.85, 1, 1.5];
 const MONTH_FACTORS = [0.95, 0.9, 1, 1.1, 0.95, 1.1, 1.1, 0.95, 0.9, 0.95, 1, 1.25];
 const OPENING_HOURS = [9, 10, 10, 11, 11, 11, 12, 13, 14, 15, 16, 16, 17, 17, 17, 18, 18, 19];
 
 /** Appointments are booked from this many days before today; earlier clients walked in. */
-const BOOKING_HISTORY_DAYS = 21;
+const BOOKING_HISTORY_DAYS = 14;
+/** Drawers are counted from this many days before today. */
+const SHIFT_HISTORY_DAYS = 45;
 const BOOKING_LEAD_DAYS = 8;
 /** A room takes at most one stay in each period, so stays never overlap. */
 const STAY_PERIOD_DAYS = 5;
@@ -65,12 +67,15 @@ function planWalkIns(demo: Demo, branch: DemoBranch, date: string): void {
   scheduleMany(saleCount * 0.15, () =>
     sellService(demo, branch, random.pickOne(GROOMING_SERVICES)),
   );
-  scheduleMany(saleCount * 0.005, () =>
+  scheduleMany(saleCount * 0.1, () =>
+    sellService(demo, branch, random.pickWeighted(OUTPATIENT_CASES).service),
+  );
+  scheduleMany(saleCount * 0.003, () =>
     admitPet(demo, branch, random.pickOne(branch.pets), random.nextInteger(1, 3)),
   );
-  scheduleMany(saleCount * 0.12, async () => {
+  scheduleMany(saleCount * 0.035, async () => {
     // Regular patients come more often, and so have long records.
-    const pet = random.pickOne(random.nextBoolean(0.25) ? branch.pets.slice(0, 8) : branch.pets);
+    const pet = random.pickOne(random.nextBoolean(0.6) ? branch.pets.slice(0, 8) : branch.pets);
     scheduleOutpatientCare(
       demo,
       await openWalkIn(demo, branch, pet, random.pickWeighted(OUTPATIENT_CASES)),
@@ -95,7 +100,7 @@ async function bookAppointments(demo: Demo, branch: DemoBranch, date: string): P
 async function bookStays(demo: Demo, branch: DemoBranch, date: string): Promise<void> {
   const { random, today } = demo.simulation;
   const daysBeforeToday = countDaysBetween(date, today);
-  const probability = Math.abs(daysBeforeToday) <= STAY_PERIOD_DAYS ? 0.9 : branch.salesShare * 0.6;
+  const probability = Math.abs(daysBeforeToday) <= STAY_PERIOD_DAYS ? 0.9 : branch.salesShare * 0.4;
 
   for (const [index, room] of branch.rooms.entries()) {
     const isPeriodStart = (daysBeforeToday - index) % STAY_PERIOD_DAYS === 0;
@@ -114,8 +119,11 @@ export async function planDay(demo: Demo, branch: DemoBranch, date: string): Pro
     task: (demo: Demo, branch: DemoBranch) => Promise<void>,
   ): void => simulation.scheduleAt(toInstant(date, timeOfDay), () => task(demo, branch));
 
-  simulation.scheduleAt(getOpeningTime(demo, date), () => openShift(demo, branch));
-  scheduleTask('21:00', closeShift);
+  if (countDaysBetween(date, simulation.today) <= SHIFT_HISTORY_DAYS) {
+    simulation.scheduleAt(getOpeningTime(demo, date), () => openShift(demo, branch));
+    scheduleTask('21:00', closeShift);
+  }
+  if (getWeekday(date) === 1) scheduleTask('09:30', depositTakings);
   if (getWeekday(date) === 2) scheduleTask('08:45', reorderStock);
   if (dayOfMonth === 3) scheduleTask('10:00', payDoctors);
   if (dayOfMonth === 15) scheduleTask('08:00', auditStock);

@@ -66,7 +66,7 @@ async function setUpBranch(
     rooms: [],
     pets: [],
     shiftId: null,
-    drawerCash: 0,
+    drawerDifference: 0,
     saleCount: 0,
   };
   for (const name of definition.doctors)

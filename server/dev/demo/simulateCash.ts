@@ -1,13 +1,11 @@
 import { selectRow, selectRows } from '../../src/database/queries';
 import type { CashAccount } from '../../src/domain/enums';
 import { recordPayout } from '../../src/services/cash/cashEntryService';
-import { EXPECTED_CASH_SQL } from '../../src/services/cash/expectedCashSql';
 import { reviewShift } from '../../src/services/cash/shiftService';
 import { addDaysToDate } from '../../src/domain/dates';
 import type { Demo, DemoBranch } from './demoTypes';
 
 const DRAWER_FLOAT = 500_000;
-const DEPOSIT_THRESHOLD = 3_000_000;
 
 /** For the whole business; each branch pays its share. */
 const MONTHLY_COSTS = {
@@ -36,11 +34,46 @@ function addEntry(
   });
 }
 
+async function getBalance(
+  { simulation, owner }: Demo,
+  branch: DemoBranch,
+  account: 'cash' | 'ewallet',
+): Promise<number> {
+  const { balance } = await selectRow<{ balance: number }>(
+    simulation.getContext(owner),
+    `SELECT coalesce(sum(amount), 0) AS balance
+     FROM (
+       SELECT net_amount AS amount FROM payments WHERE branch_id = $branchId AND method = $account
+       UNION ALL
+       SELECT amount FROM cash_entries WHERE branch_id = $branchId AND account = $account
+     ) AS flows`,
+    { branchId: branch.id, account },
+  );
+  return account === 'cash' ? balance + branch.drawerDifference : balance;
+}
+
+/** Moves the e-wallet balance, and the cash above the float, to the bank. */
+export async function depositTakings(demo: Demo, branch: DemoBranch): Promise<void> {
+  const { simulation, owner } = demo;
+  for (const account of ['cash', 'ewallet'] as const) {
+    const surplus = (await getBalance(demo, branch, account)) - DRAWER_FLOAT;
+    const amount = Math.floor(surplus / 100_000) * 100_000;
+    if (amount <= 0) continue;
+    await simulation.pushMutation(owner, 'cashEntry.transfer', {
+      id: simulation.random.nextId(),
+      branchId: branch.id,
+      account,
+      toAccount: 'bank',
+      amount,
+      shiftId: branch.shiftId,
+    });
+  }
+}
+
 export async function addOpeningBalances(
   { simulation, owner }: Demo,
   branch: DemoBranch,
 ): Promise<void> {
-  branch.drawerCash = DRAWER_FLOAT;
   const balances = [
     { account: 'cash', amount: DRAWER_FLOAT },
     { account: 'bank', amount: 80_000_000 * branch.salesShare },
@@ -61,21 +94,10 @@ export async function openShift(demo: Demo, branch: DemoBranch): Promise<void> {
   await simulation.pushMutation(branch.cashier, 'shift.open', {
     id: branch.shiftId,
     branchId: branch.id,
-    openingCash: branch.drawerCash,
+    openingCash: await getBalance(demo, branch, 'cash'),
   });
 
-  if (branch.drawerCash > DEPOSIT_THRESHOLD) {
-    const amount = Math.floor((branch.drawerCash - DRAWER_FLOAT) / 100_000) * 100_000;
-    await simulation.pushMutation(branch.cashier, 'cashEntry.transfer', {
-      id: random.nextId(),
-      branchId: branch.id,
-      account: 'cash',
-      toAccount: 'bank',
-      amount,
-      shiftId: branch.shiftId,
-    });
-  }
-  if (random.nextBoolean(0.1)) {
+  if (random.nextBoolean(0.2)) {
     const expense = random.pickOne([
       { category: 'Supplies', note: 'Cleaning supplies' },
       { category: 'Transport', note: 'Courier' },
@@ -93,32 +115,25 @@ export async function closeShift(demo: Demo, branch: DemoBranch): Promise<void> 
   const { shiftId } = branch;
   if (!shiftId) return;
 
-  const context = simulation.getContext(owner);
-  const { expectedCash } = await selectRow<{ expectedCash: number }>(
-    context,
-    `SELECT ${EXPECTED_CASH_SQL} AS "expectedCash" FROM shifts WHERE id = $shiftId`,
-    { shiftId },
-  );
   // Yesterday's first drawer is always short, so that Home has one to show.
   const isUnreviewed =
     branch === demo.branches[0] && addDaysToDate(simulation.getDate(), 1) === simulation.today;
   const difference = isUnreviewed ? -50_000 : pickDrawerDifference(demo);
 
-  branch.drawerCash = Math.max(0, expectedCash + difference);
+  branch.drawerDifference += difference;
   branch.shiftId = null;
   await simulation.pushMutation(branch.cashier, 'shift.close', {
     id: shiftId,
-    countedCash: branch.drawerCash,
+    countedCash: await getBalance(demo, branch, 'cash'),
   });
-  if (difference !== 0 && !isUnreviewed) await reviewShift(context, shiftId);
+  if (difference !== 0 && !isUnreviewed) await reviewShift(simulation.getContext(owner), shiftId);
 }
 
 function pickDrawerDifference({ simulation: { random } }: Demo): number {
-  return random.nextBoolean(0.025) ? random.pickOne([-50_000, -20_000, -10_000, 5_000]) : 0;
+  return random.nextBoolean(0.06) ? random.pickOne([-50_000, -20_000, -10_000, 5_000]) : 0;
 }
 
 export async function payMonthlyCosts(demo: Demo, branch: DemoBranch): Promise<void> {
-  const { simulation, owner } = demo;
   for (const [category, amount] of Object.entries(MONTHLY_COSTS)) {
     await addEntry(demo, branch, {
       category,
@@ -131,22 +146,6 @@ export async function payMonthlyCosts(demo: Demo, branch: DemoBranch): Promise<v
     account: 'bank',
     amount: 400_000,
     note: 'Shelf display fee',
-  });
-
-  const { balance } = await selectRow<{ balance: number }>(
-    simulation.getContext(owner),
-    `SELECT (SELECT coalesce(sum(net_amount), 0) FROM payments WHERE branch_id = $branchId AND method = 'ewallet')
-          + (SELECT coalesce(sum(amount), 0) FROM cash_entries WHERE branch_id = $branchId AND account = 'ewallet')
-         AS balance`,
-    { branchId: branch.id },
-  );
-  if (balance <= 0) return;
-  await simulation.pushMutation(owner, 'cashEntry.transfer', {
-    id: simulation.random.nextId(),
-    branchId: branch.id,
-    account: 'ewallet',
-    toAccount: 'bank',
-    amount: balance,
   });
 }
 

@@ -115,14 +115,12 @@ export async function sellProducts(demo: Demo, branch: DemoBranch): Promise<void
 
 /** Sells a service or package at the counter, without a booking. */
 export async function sellService(demo: Demo, branch: DemoBranch, name: string): Promise<void> {
-  const { type, id, price } = getItem(demo.items, name);
-  const pet = demo.simulation.random.pickOne(branch.pets);
-  await completeSale(
-    demo,
-    branch,
-    [{ itemType: type, itemId: id, qty: 1, price, discount: 0 }],
-    pet,
-  );
+  const { random } = demo.simulation;
+  const { type, id, price, serviceCategory } = getItem(demo.items, name);
+  const doctorId =
+    serviceCategory === 'clinic' ? random.pickOne(branch.doctors).actor.staffId : undefined;
+  const line = { itemType: type, itemId: id, qty: 1, price, discount: 0, doctorId };
+  await completeSale(demo, branch, [line], random.pickOne(branch.pets));
 }
 
 /** Most of today's charges stay unbilled, so that the POS has some to import. */
