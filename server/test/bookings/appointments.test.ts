@@ -35,7 +35,7 @@ describe('conflicts', () => {
       status: 409,
       body: {
         code: 'booking_conflict',
-        details: { bookingId, petName: 'Bruno', start: '2026-03-23T09:00' },
+        details: { bookingId, petName: 'Bruno', startTime: '09:00' },
       },
     });
   });
@@ -83,7 +83,7 @@ describe('conflicts', () => {
     const { body } = await cashier.push('booking.create', buildPayload());
 
     expect(body.code).toBe('booking_conflict_other_branch');
-    expect(body.details).toEqual({ start: '2026-03-16T10:00', end: '2026-03-16T11:00' });
+    expect(body.details).toEqual({ startTime: '10:00', endTime: '11:00' });
   });
 });
 

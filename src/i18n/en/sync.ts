@@ -89,6 +89,9 @@ export const messages = {
   unknownItem: 'Unknown item',
   otherMutation: 'Change',
   mutationTypes: {
+    booking_create: 'New booking',
+    booking_update: 'Booking change',
+    booking_setStatus: 'Booking status',
     sale_complete: 'Sale',
     customer_create: 'New customer',
     customer_update: 'Customer edit',

@@ -92,6 +92,9 @@ export const messages: typeof en.messages = {
   unknownItem: 'Barang tidak dikenal',
   otherMutation: 'Perubahan',
   mutationTypes: {
+    booking_create: 'Reservasi baru',
+    booking_update: 'Perubahan reservasi',
+    booking_setStatus: 'Status reservasi',
     sale_complete: 'Penjualan',
     customer_create: 'Pelanggan baru',
     customer_update: 'Perubahan pelanggan',

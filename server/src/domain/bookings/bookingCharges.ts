@@ -6,6 +6,7 @@ import {
   type RoomNight,
 } from '../charges/chargeBuilders';
 import { NotFoundError } from '../errors';
+import { groupBy } from '../groupBy';
 import { sumAmounts } from '../money';
 import type { RecordOf } from '../records';
 import { getBookedNights, listNights } from './roomCapacity';
@@ -17,12 +18,19 @@ export interface BookingPrices {
   rooms: readonly Pick<RecordOf<'room'>, 'id' | 'name' | 'dailyRate'>[];
 }
 
+export interface RoomTotal {
+  roomId: string;
+  roomName: string;
+  nightCount: number;
+  amount: number;
+}
+
 export function listStayRoomIds({ roomId, formerRooms }: Stay): string[] {
   return roomId ? [...new Set([...formerRooms.map((room) => room.roomId), roomId])] : [];
 }
 
 /** Prices each night of a stay at the rate of the room that the guest had that night. */
-export function listRoomNights(stay: Stay, rooms: BookingPrices['rooms']): RoomNight[] {
+function listRoomNights(stay: Stay, rooms: BookingPrices['rooms']): RoomNight[] {
   const currentRoomId = stay.roomId;
   if (!currentRoomId) return [];
 
@@ -32,6 +40,17 @@ export function listRoomNights(stay: Stay, rooms: BookingPrices['rooms']): RoomN
     if (!room) throw new NotFoundError('Room', roomId);
     return { date, roomId, roomName: room.name, dailyRate: room.dailyRate };
   });
+}
+
+/** Adds up the nights of a stay per room. */
+export function summarizeRoomNights(stay: Stay, rooms: BookingPrices['rooms']): RoomTotal[] {
+  const nightsByRoomId = groupBy(listRoomNights(stay, rooms), (night) => night.roomId);
+  return [...nightsByRoomId].map(([roomId, nights]) => ({
+    roomId,
+    roomName: nights[0]?.roomName ?? '',
+    nightCount: nights.length,
+    amount: sumAmounts(nights.map((night) => night.dailyRate)),
+  }));
 }
 
 /** Returns what the booking costs at `prices`, before any tax that the POS adds. */

@@ -11,6 +11,7 @@ import {
   type RoomCapacity,
   type StayBooking,
 } from './roomCapacity';
+import { getTimePart, type Period } from './wallClock';
 
 export type ScheduledBooking = StayBooking & Pick<RecordOf<'booking'>, 'branchId' | 'staffId'>;
 
@@ -28,13 +29,8 @@ export type BookingConflict = {
   | { kind: 'room'; room: RoomCapacity; firstFullNight: FullNight }
 );
 
-interface Interval {
-  start: string;
-  end: string;
-}
-
 /** Intervals are half-open, so one may start when another ends. */
-export function isOverlapping(first: Interval, second: Interval): boolean {
+export function isOverlapping(first: Period, second: Period): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
@@ -94,13 +90,10 @@ export function createConflictError(
 
   const { id, branchId, petId, start, end } = conflict.booking;
   const message = `staff ${candidate.staffId} has an active booking from ${start} to ${end}`;
+  const times = { startTime: getTimePart(start), endTime: getTimePart(end) };
   if (branchId !== candidate.branchId) {
-    return new ConflictError('booking_conflict_other_branch', message, { start, end });
+    return new ConflictError('booking_conflict_other_branch', message, times);
   }
-  return new ConflictError('booking_conflict', message, {
-    bookingId: id,
-    petName: getPetName(petId),
-    start,
-    end,
-  });
+  const details = { ...times, bookingId: id, petName: getPetName(petId) };
+  return new ConflictError('booking_conflict', message, details);
 }

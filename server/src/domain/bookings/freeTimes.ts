@@ -8,14 +8,10 @@ import {
   MINUTES_PER_DAY,
   toMinuteOfDay,
   toTimeOfDay,
+  type Period,
 } from './wallClock';
 
 export type WorkingHours = Pick<RecordOf<'doctorSlot'>, 'weekday' | 'start' | 'end' | 'slotMin'>;
-
-export interface Period {
-  start: string;
-  end: string;
-}
 
 export interface AppointmentSearch {
   /** Its staff member and duration are kept; its start is where a search begins. */

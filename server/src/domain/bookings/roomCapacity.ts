@@ -2,6 +2,7 @@ import { addDaysToDate, countDaysBetween, getDatePart, listDates } from '../date
 import { ConflictError } from '../errors';
 import type { RecordOf } from '../records';
 import { hasArrived, isActiveBooking } from './bookingStatus';
+import type { Period } from './wallClock';
 
 // A night is named by the date on which it begins.
 
@@ -37,13 +38,13 @@ export interface FullNight {
 }
 
 /** Returns the calendar nights between two wall-clock times, at least one. */
-export function getBookedNights(period: { start: string; end: string }): NightRange {
+export function getBookedNights(period: Period): NightRange {
   const firstNight = getDatePart(period.start);
   const endDate = getDatePart(period.end);
   return { firstNight, endDate: endDate > firstNight ? endDate : addDaysToDate(firstNight, 1) };
 }
 
-export function countNights(period: { start: string; end: string }): number {
+export function countNights(period: Period): number {
   const { firstNight, endDate } = getBookedNights(period);
   return countDaysBetween(firstNight, endDate);
 }

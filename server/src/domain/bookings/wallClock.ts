@@ -1,6 +1,11 @@
 // Arithmetic on wall-clock times. None of it involves a time zone, so a change of the clocks
 // moves no booking.
 
+export interface Period {
+  start: string;
+  end: string;
+}
+
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -34,6 +39,6 @@ export function addMinutesToTime(wallClockTime: string, minuteCount: number): st
   return new Date(timestamp).toISOString().slice(0, WALL_CLOCK_LENGTH);
 }
 
-export function countMinutes(period: { start: string; end: string }): number {
+export function countMinutes(period: Period): number {
   return (Date.parse(`${period.end}Z`) - Date.parse(`${period.start}Z`)) / MILLISECONDS_PER_MINUTE;
 }
