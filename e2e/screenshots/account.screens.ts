@@ -25,7 +25,7 @@ test('signing in', async ({ page }) => {
   await page.goto('./');
   await captureWhenVisible(page, messages.signIn.title, 'account-sign-in');
 
-  await page.getByLabel('E-mail').fill(createUniqueEmail());
+  await page.getByLabel(/^E-?mail$/).fill(createUniqueEmail());
   await page.getByLabel(messages.password, { exact: true }).fill('wrong password');
   await pressButton(page, messages.signIn.action);
   await expect(page.getByRole('alert')).toBeVisible();

@@ -2,8 +2,10 @@ import { UnauthorizedError } from '@domain/errors';
 import { useCallback, useEffect } from 'react';
 
 import type { Account } from '@/api/account';
+import { subscribeToForeground } from '@/platform/appEvents';
 import { resetUrl } from '@/platform/resetUrl';
 import { storage } from '@/platform/storage';
+import { tokenStore } from '@/platform/tokenStore';
 import { useSyncState } from '@/sync/hooks';
 import { useSyncEngine } from '@/sync/SyncContext';
 
@@ -33,6 +35,14 @@ export function useSignOut(account: Account): () => Promise<void> {
       void closeSession(new UnauthorizedError('invalid_token', 'the server ended the session'));
     }
   }, [hasSessionEnded, closeSession]);
+
+  useEffect(() => {
+    // Another browser tab may have signed out without a connection, unknown to the server.
+    async function closeIfSignedOutElsewhere(): Promise<void> {
+      if ((await tokenStore.get()) !== account.token) await closeSession();
+    }
+    return subscribeToForeground(() => void closeIfSignedOutElsewhere());
+  }, [account, closeSession]);
 
   return useCallback(async () => {
     await storage.remove(getBranchKey(account.user.id));

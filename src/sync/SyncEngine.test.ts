@@ -2,7 +2,7 @@ import { ConflictError } from '@domain/errors';
 
 import { ManualClock } from '@test/ManualClock';
 import { createCustomer, createSale } from '@test/mutations';
-import { buildRecord, TEST_STAFF_ID } from '@test/records';
+import { buildRecord, TEST_ITEM_ID, TEST_STAFF_ID } from '@test/records';
 import { TestServer } from '@test/TestServer';
 
 import { SyncEngine } from './SyncEngine';
@@ -42,7 +42,10 @@ function holdNextPush() {
 
 beforeEach(async () => {
   clock = new ManualClock();
-  server = new TestServer({ clock });
+  server = new TestServer({
+    clock,
+    records: { item: [buildRecord('item', { id: TEST_ITEM_ID })] },
+  });
   engine = new SyncEngine(server.createSyncOptions());
   await engine.client.load();
   await engine.client.pull();

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { Image } from 'react-native';
 
 export function AppLogo({ size }: { size: number }): ReactElement {
   return (
     <Image
-      alt=""
+      aria-hidden
       source={require('../../../assets/icon.png')}
       style={{ width: size, height: size, borderRadius: size / 4 }}
     />

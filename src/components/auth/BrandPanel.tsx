@@ -50,7 +50,7 @@ export function BrandPanel(): ReactElement {
     <LinearGradient colors={brandGradient} end={{ x: 1, y: 1 }} style={styles.panel}>
       <Wordmark />
       <Stack gap="xxl" style={styles.summary}>
-        <Text variant="display" tone="inverse">
+        <Text variant="display" tone="inverse" style={styles.tagline}>
           {t('account.brand.tagline')}
         </Text>
         {DEPARTMENTS.map(({ department, icon }) => (
@@ -77,5 +77,6 @@ export function BrandPanel(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { width: '44%', justifyContent: 'space-between', padding: 2 * spacing.xxl },
+  tagline: { maxWidth: 320 },
   summary: { maxWidth: 440 },
 });

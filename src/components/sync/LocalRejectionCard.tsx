@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, useConfirm } from '@/components/ui';
-import { useErrorMessage, useFormat } from '@/i18n';
+import { useErrorMessage } from '@/i18n';
 import { useSyncActions } from '@/sync/hooks';
 import type { QueuedMutation } from '@/sync/queuedMutation';
 
@@ -11,11 +11,10 @@ import { RejectionCard } from './RejectionCard';
 /** A write of this device that the server refused or keeps failing on. */
 export function LocalRejectionCard({ mutation }: { mutation: QueuedMutation }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
   const { retryMutation, dismissMutation } = useSyncActions();
-  const { id, state, createdAt } = mutation;
+  const { id, state } = mutation;
 
   async function removeFromList(): Promise<void> {
     const isConfirmed = await confirm({
@@ -30,7 +29,6 @@ export function LocalRejectionCard({ mutation }: { mutation: QueuedMutation }): 
   return (
     <RejectionCard
       mutation={mutation}
-      caption={format.dateTime(createdAt)}
       reason={state.status === 'rejected' ? getErrorMessage(state.error) : t('sync.status.failing')}
     >
       {state.status === 'rejected' && (

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useResolveRejection } from '@/api/rejectedMutations';
 import type { RejectedMutation } from '@/api/types';
 import { Button, useConfirm, useToast } from '@/components/ui';
-import { useErrorMessage, useFormat } from '@/i18n';
+import { useErrorMessage } from '@/i18n';
 import { useIsOnline, useRecord } from '@/sync/hooks';
 
 import { RejectionCard } from './RejectionCard';
 
 export function OwnerRejectionCard({ rejection }: { rejection: RejectedMutation }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const confirm = useConfirm();
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
@@ -38,7 +37,7 @@ export function OwnerRejectionCard({ rejection }: { rejection: RejectedMutation 
   return (
     <RejectionCard
       mutation={rejection}
-      caption={[author?.name, format.dateTime(rejection.createdAt)].filter(Boolean).join(' · ')}
+      authorName={author?.name}
       reason={isAboutAccess ? t(`sync.review.reasons.${code}`) : getErrorMessage(rejection.error)}
     >
       <Button

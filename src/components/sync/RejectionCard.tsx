@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Banner, Card, IconTile, Row, Stack, Text } from '@/components/ui';
 
-import { useMutationDescription } from './useMutationDescription';
+import { useMutationDescription, type DescribedMutation } from './useMutationDescription';
 
 interface RejectionCardProps {
-  mutation: { type: string; payload?: unknown };
-  caption: string;
+  mutation: DescribedMutation;
+  authorName?: string;
   reason: string;
   /** The buttons. */
   children: ReactNode;
@@ -14,11 +14,11 @@ interface RejectionCardProps {
 
 export function RejectionCard({
   mutation,
-  caption,
+  authorName,
   reason,
   children,
 }: RejectionCardProps): ReactElement {
-  const { title, icon, amount, details } = useMutationDescription(mutation.type, mutation.payload);
+  const { title, caption, icon, amount, details } = useMutationDescription(mutation);
 
   return (
     <Card aria-label={title}>
@@ -27,7 +27,7 @@ export function RejectionCard({
         <Stack flex gap="none">
           <Text weight="medium">{title}</Text>
           <Text variant="caption" tone="muted">
-            {caption}
+            {authorName ? `${caption} · ${authorName}` : caption}
           </Text>
         </Stack>
       </Row>

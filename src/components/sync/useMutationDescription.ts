@@ -38,15 +38,26 @@ const ICONS_BY_SUBJECT: Record<string, IconName> = {
   visit: 'medkit-outline',
 };
 
+export interface DescribedMutation {
+  type: string;
+  payload?: unknown;
+  createdAt: string;
+}
+
 export interface MutationDescription {
   title: string;
+  caption: string;
   icon: IconName;
   amount: string | undefined;
   /** What the user entered, one line each. */
   details: string[];
 }
 
-export function useMutationDescription(type: string, payload: unknown): MutationDescription {
+export function useMutationDescription({
+  type,
+  payload,
+  createdAt,
+}: DescribedMutation): MutationDescription {
   const { t } = useTranslation();
   const format = useFormat();
   const view = useRecordView();
@@ -58,6 +69,7 @@ export function useMutationDescription(type: string, payload: unknown): Mutation
   const subject = summary.number ?? summary.name ?? namedRecord?.name;
   const typeKey = `sync.mutationTypes.${type.replaceAll('.', '_')}` as ParseKeys;
   const typeName = t([typeKey, 'sync.otherMutation']);
+  const time = format.dateTime(createdAt);
   const amount = summary.total ?? summary.amount;
   const lineTexts = (summary.lines ?? []).map(({ itemId, qty, price }) => {
     const name = (view.get('item', itemId) ?? view.get('room', itemId))?.name;
@@ -65,7 +77,8 @@ export function useMutationDescription(type: string, payload: unknown): Mutation
   });
 
   return {
-    title: subject ? `${typeName} · ${subject}` : typeName,
+    title: subject ?? typeName,
+    caption: subject ? `${typeName} · ${time}` : time,
     icon: ICONS_BY_SUBJECT[type.split('.')[0] ?? ''] ?? 'document-text-outline',
     amount: amount === undefined ? undefined : format.money(amount),
     details: [...lineTexts, summary.diagnosis, summary.text, summary.note].flatMap(

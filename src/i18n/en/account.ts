@@ -14,6 +14,7 @@ export const messages = {
     title: 'Welcome back',
     message: 'Sign in to start your day.',
     action: 'Sign in',
+    newUser: 'New to Pawtally?',
     register: 'Create an account',
     forgotPassword: 'Forgot your password?',
   },

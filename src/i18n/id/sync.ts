@@ -54,7 +54,7 @@ export const messages: typeof en.messages = {
       'Ini tidak akan dikirim lagi. Jika sempat tampil sebagai tersimpan, Pemilik masih bisa mencatatnya.',
   },
   review: {
-    title: 'Perubahan yang ditolak',
+    title: 'Perubahan ditolak',
     explanation:
       'Ini tersimpan di perangkat, tetapi tidak diterima server. Belum dihitung di laporan mana pun sampai Anda mencatatnya.',
     emptyTitle: 'Tidak ada yang perlu ditinjau',

@@ -48,6 +48,7 @@ export function FirstBranchScreen({
   }
   return (
     <AuthLayout
+      showsBrand
       title={t('account.branches.title')}
       message={t('account.branches.message', { business: business.name })}
     >

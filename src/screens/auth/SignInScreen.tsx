@@ -6,7 +6,16 @@ import { logIn } from '@/api/account';
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { RequestErrorBanner } from '@/components/auth/RequestErrorBanner';
 import { useAuthRequest } from '@/components/auth/useAuthRequest';
-import { Banner, Button, FormTextField, Row, useZodForm } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Divider,
+  FormTextField,
+  Row,
+  Stack,
+  Text,
+  useZodForm,
+} from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useErrorMessage } from '@/i18n';
@@ -36,20 +45,17 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>): React
       action={<Button label={t('account.signIn.action')} loading={isPending} onPress={submit} />}
       footnote={
         <>
-          <Row justify="center" gap="none" wrap>
+          <Divider />
+          <Stack gap="sm">
+            <Text variant="label" tone="muted" align="center">
+              {t('account.signIn.newUser')}
+            </Text>
             <Button
-              variant="ghost"
-              size="small"
-              label={t('account.signIn.forgotPassword')}
-              onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
-            />
-            <Button
-              variant="ghost"
-              size="small"
+              variant="secondary"
               label={t('account.signIn.register')}
               onPress={() => navigation.navigate('Register')}
             />
-          </Row>
+          </Stack>
           {SignInShortcuts && (
             <SignInShortcuts onSignIn={(email, password) => void send({ email, password })} />
           )}
@@ -67,14 +73,24 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>): React
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormTextField
-        control={control}
-        name="password"
-        kind="password"
-        label={t('account.password')}
-        returnKeyType="go"
-        onSubmitEditing={submit}
-      />
+      <Stack gap="none">
+        <FormTextField
+          control={control}
+          name="password"
+          kind="password"
+          label={t('account.password')}
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+        <Row justify="flex-end">
+          <Button
+            variant="ghost"
+            size="small"
+            label={t('account.signIn.forgotPassword')}
+            onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+          />
+        </Row>
+      </Stack>
     </AuthLayout>
   );
 }
