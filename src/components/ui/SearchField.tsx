@@ -14,7 +14,9 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChange: (text: string) => void;
-  onSubmit?: () => void;
+  onSubmit?: (text: string) => void;
+  /** For a field into which a barcode scanner types one code after another. */
+  keepFocusOnSubmit?: boolean;
   /** A plain IconButton at the end, such as the barcode scanner. */
   action?: ReactNode;
   autoFocus?: boolean;
@@ -26,6 +28,7 @@ export function SearchField({
   value,
   onChange,
   onSubmit,
+  keepFocusOnSubmit,
   action,
   autoFocus,
   ref,
@@ -48,7 +51,8 @@ export function SearchField({
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}
-        onSubmitEditing={() => onSubmit?.()}
+        submitBehavior={keepFocusOnSubmit ? 'submit' : 'blurAndSubmit'}
+        onSubmitEditing={(event) => onSubmit?.(event.nativeEvent.text)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={inputStyles.text}

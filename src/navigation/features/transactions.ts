@@ -1,7 +1,18 @@
+import type { SaleStatusFilter } from '@domain/sales/saleInputs';
+
+import { SaleDetailScreen } from '@/screens/transactions/SaleDetailScreen';
+import { TransactionsScreen } from '@/screens/transactions/TransactionsScreen';
+
 import type { ScreenDefinition } from '../types';
 
 export type TransactionsParamList = {
-  Transactions: undefined;
+  Transactions: { customerId?: string; shiftId?: string; status?: SaleStatusFilter } | undefined;
+  SaleDetail: { saleId: string };
 };
 
-export const transactionsScreens: ScreenDefinition[] = [];
+const permission = 'sell';
+
+export const transactionsScreens: ScreenDefinition[] = [
+  { name: 'Transactions', component: TransactionsScreen, path: 'transactions', permission },
+  { name: 'SaleDetail', component: SaleDetailScreen, path: 'transactions/:saleId', permission },
+];

@@ -48,3 +48,7 @@ export function sumByMethod(payments: readonly SalePayment[]): Map<PaymentMethod
   }
   return amounts;
 }
+
+export function sumChange(payments: readonly SalePayment[]): number {
+  return sumAmounts(payments.map((payment) => payment.change));
+}

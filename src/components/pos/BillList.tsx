@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Bill } from '@/cart/bills';
+import { addCharges } from '@/cart/cart';
+import { holdActiveCart } from '@/cart/heldCarts';
+import { EmptyState, Screen, useToast, VirtualList } from '@/components/ui';
+import { useSession } from '@/contexts/SessionContext';
+import { useCart } from '@/contexts/useCart';
+import { useSyncActions } from '@/sync/hooks';
+
+import { BillCard } from './BillCard';
+import { useBills } from './useBills';
+
+export function BillList({ onAddedToCart }: { onAddedToCart: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const navigation = useNavigation();
+  const { branch } = useSession();
+  const { getNow, refresh } = useSyncActions();
+  const { cart, updateCart, updateCarts } = useCart();
+  const bills = useBills();
+
+  function addBill({ customerId, charges }: Bill): void {
+    const isForOtherCustomer = cart.customerId !== null && cart.customerId !== customerId;
+    if (isForOtherCustomer && cart.lines.length > 0) {
+      updateCarts((carts) => holdActiveCart(carts, getNow()));
+      toast.show(t('pos.bills.previousCartHeld'));
+    }
+    updateCart((current) => addCharges(current, charges));
+    onAddedToCart();
+  }
+
+  return (
+    <Screen title={t('pos.bills.title')} subtitle={branch.name} width="form" scroll={false}>
+      <VirtualList
+        variant="spaced"
+        items={bills}
+        getKey={(bill) => bill.customerId}
+        onRefresh={refresh}
+        renderItem={(bill) => <BillCard bill={bill} onAddToCart={() => addBill(bill)} />}
+        empty={
+          <EmptyState
+            icon="checkmark-done-outline"
+            title={t('pos.bills.emptyTitle')}
+            message={t('pos.bills.emptyMessage')}
+            action={{ label: t('pos.receipt.newSale'), onPress: () => navigation.navigate('Sell') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
