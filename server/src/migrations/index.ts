@@ -8,6 +8,7 @@ import { cashTables } from './007-cash';
 import { chargeTables } from './008-charges';
 import { saleTables } from './009-sales';
 import { stockTables } from './010-stock';
+import { reportIndexes } from './011-report-indexes';
 
 /** Applied in this order. A released migration never changes; add a new one. */
 export const migrations = [
@@ -21,4 +22,5 @@ export const migrations = [
   { name: '008-charges', sql: chargeTables },
   { name: '009-sales', sql: saleTables },
   { name: '010-stock', sql: stockTables },
+  { name: '011-report-indexes', sql: reportIndexes },
 ];

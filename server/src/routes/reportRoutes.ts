@@ -1,4 +1,4 @@
-import { createReportController } from '../controllers/reportController';
+import { createReportController, exportReport } from '../controllers/reportController';
 import type { Permission } from '../domain/permissions';
 import { REPORT_PERMISSIONS } from '../domain/reports/definitions';
 import { defineRoute } from '../http/route';
@@ -9,7 +9,11 @@ import {
   shiftsQuery,
   shiftsResponse,
 } from '../schemas/reports/cashReportSchemas';
-import { comparedQuery, recordsResponse } from '../schemas/reports/commonReportSchemas';
+import {
+  comparedQuery,
+  exportParams,
+  recordsResponse,
+} from '../schemas/reports/commonReportSchemas';
 import {
   feeQuery,
   feeRecordsQuery,
@@ -56,7 +60,7 @@ import { listSalesRecords } from '../services/reports/sales/salesRecords';
 import { getSalesReport } from '../services/reports/sales/salesReport';
 import { getStockReport, listStockRecords } from '../services/reports/stock/stockReport';
 
-/** The service narrows this to the checks that the actor may see. */
+/** The service narrows this to the report or check that the request names. */
 const ANY_REPORT_ACCESS: Permission[] = [...new Set(Object.values(REPORT_PERMISSIONS))];
 
 export const reportRoutes = [
@@ -203,5 +207,15 @@ export const reportRoutes = [
     query: failuresQuery,
     response: failuresResponse,
     controller: createReportController(listFailures),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/reports/{name}/export',
+    summary: 'Download a report, or all of them as month-end, as a ZIP of CSV files',
+    access: ANY_REPORT_ACCESS,
+    params: exportParams,
+    query: comparedQuery,
+    responseFileType: 'application/zip',
+    controller: exportReport,
   }),
 ];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createTextField, dateField, idField, shortTextField } from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
+import { EXPORT_NAMES } from '../../domain/reports/definitions';
 import { COMPARISONS, INTERVALS } from '../../domain/reports/periods';
 
 /** Holds ten years of days, and the items of most shops. */
@@ -24,6 +25,9 @@ export const comparedQuery = scopeQuery.extend({
   comparison: z.enum(COMPARISONS).default('previousPeriod'),
 });
 export type ComparedQuery = z.infer<typeof comparedQuery>;
+
+export const exportParams = z.object({ name: z.enum(EXPORT_NAMES) });
+export type ExportParams = z.infer<typeof exportParams>;
 
 export const rowPageFields = {
   search: shortTextField.default(''),

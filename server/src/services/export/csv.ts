@@ -1,6 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 
-type CsvValue = string | number | boolean | Date | null | undefined;
+export type CsvValue = string | number | boolean | Date | null | undefined;
 
 export interface CsvColumn<Row> {
   header: string;

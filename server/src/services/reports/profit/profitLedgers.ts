@@ -11,6 +11,10 @@ import { selectValue } from '../stock/stockChanges';
 
 export type ProfitFigure = keyof ProfitAmounts;
 
+/** The movements that change profit other than through cost of goods. */
+export const IS_ADJUSTMENT = `
+  stock_movements.reason IN ('count', 'write_off', 'revaluation', 'cost_correction')`;
+
 function selectEntryAmount(cashClass: string): string {
   return `CASE WHEN cash_entries.cash_class = '${cashClass}' THEN cash_entries.amount ELSE 0 END`;
 }
@@ -34,7 +38,7 @@ export const PROFIT_LEDGERS: Ledger<ProfitFigure>[] = [
   },
   {
     table: 'stock_movements',
-    condition: `stock_movements.reason IN ('count', 'write_off', 'revaluation', 'cost_correction')`,
+    condition: IS_ADJUSTMENT,
     amounts: {
       stockLosses: `-${selectValue('count', 'write_off')}`,
       stockAdjustments: selectValue('revaluation', 'cost_correction'),

@@ -72,7 +72,7 @@ function getWorstStatus(checks: readonly CheckResult[]): CheckResult['status'] {
 
 export async function getReconciliation(
   context: ReportContext,
-  { report }: ReconciliationQuery,
+  { report }: Partial<ReconciliationQuery> = {},
 ): Promise<ReconciliationResponse> {
   const { actor } = context;
   assertPermission(actor, REPORT_PERMISSIONS[report ?? 'reconciliation']);

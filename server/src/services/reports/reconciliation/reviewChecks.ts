@@ -66,14 +66,18 @@ function formatNumber(counterSql: string): string {
   return `series || to_char(${counterSql}, 'FM999999999990000')`;
 }
 
-/** A gap belongs to the sale that follows it. The number before it may lie outside the period. */
+/** The last counter of the series before the gap, which may lie outside the period. */
+const COUNTER_BEFORE_GAP_SQL = `coalesce(nullif(previous_counter, 0), (
+  SELECT max(${COUNTER_SQL}) FROM sales
+  WHERE business_id = $businessId AND kind = 'sale'
+    AND upper(number) ~>=~ upper(series || '0') AND upper(number) ~<~ upper(series || ':')
+    AND CASE WHEN ${HAS_COUNTER} THEN ${COUNTER_SQL} < counter END
+), 0)`;
+
+/** A gap belongs to the sale that follows it. */
 const NUMBER_GAPS_SQL = `
   SELECT 'sale' AS type, id, branch_id AS "branchId", business_date AS "businessDate",
-    ${formatNumber(`coalesce((
-      SELECT max(${COUNTER_SQL}) FROM sales
-      WHERE business_id = $businessId AND kind = 'sale' AND starts_with(number, series)
-        AND CASE WHEN ${HAS_COUNTER} THEN ${COUNTER_SQL} < counter END
-    ), 0) + 1`)} AS label,
+    ${formatNumber(`${COUNTER_BEFORE_GAP_SQL} + 1`)} AS label,
     ${formatNumber('counter - 1')} AS detail, ${NO_AMOUNTS}
   FROM (
     SELECT *, lag(counter, 1, 0::bigint) OVER (PARTITION BY series ORDER BY counter) AS previous_counter
@@ -83,7 +87,9 @@ const NUMBER_GAPS_SQL = `
     ) AS numbers
   ) AS sequenced
   WHERE counter > previous_counter + 1 AND NOT EXISTS (
-    SELECT FROM sales WHERE business_id = $businessId AND number = ${formatNumber('counter - 1')}
+    -- OFFSET 0 keeps this one index lookup for each gap.
+    SELECT FROM sales
+    WHERE business_id = $businessId AND upper(number) = upper(${formatNumber('counter - 1')}) OFFSET 0
   )`;
 
 const OPEN_SHIFTS_SQL = `
