@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ItemChangesInput, ItemInput } from '../domain/catalog/itemInputs';
 import type { ControllerRequest } from '../http/route';
 import type { IdParams, IdResponse } from '../schemas/commonSchemas';
+import type { PostingResponse } from '../schemas/stockSchemas';
 import { createItems } from '../services/catalog/createItems';
 import { updateItems } from '../services/catalog/updateItems';
 import { claimOperation } from '../services/idempotency';
@@ -11,13 +12,12 @@ import { runWriteTransaction } from '../services/transactions';
 export function createItem({
   context,
   body,
-}: ControllerRequest<{ body: ItemInput }>): Promise<IdResponse> {
+}: ControllerRequest<{ body: ItemInput }>): Promise<PostingResponse> {
   const id = body.id ?? randomUUID();
   return runWriteTransaction(context, async (writeContext) => {
-    if (await claimOperation(writeContext, id, 'item.create')) {
-      await createItems(writeContext, [{ ...body, id }]);
-    }
-    return { id };
+    const isNew = await claimOperation(writeContext, id, 'item.create');
+    if (isNew) await createItems(writeContext, [{ ...body, id }]);
+    return { id, isReplay: !isNew };
   });
 }
 

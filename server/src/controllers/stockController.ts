@@ -1,10 +1,10 @@
 import type { ControllerRequest } from '../http/route';
-import type { IdResponse } from '../schemas/commonSchemas';
 import type {
   MovementListQuery,
   MovementListResponse,
   MovementParams,
   MovementResponse,
+  PostingResponse,
 } from '../schemas/stockSchemas';
 import type { WriteContext } from '../services/context';
 import { claimOperation } from '../services/idempotency';
@@ -17,13 +17,12 @@ import { runReadTransaction, runWriteTransaction } from '../services/transaction
 function createPostingController<Body extends { id: string }>(
   operationType: string,
   post: (context: WriteContext, body: Body) => Promise<void>,
-): (request: ControllerRequest<{ body: Body }>) => Promise<IdResponse> {
+): (request: ControllerRequest<{ body: Body }>) => Promise<PostingResponse> {
   return ({ context, body }) =>
     runWriteTransaction(context, async (writeContext) => {
-      if (await claimOperation(writeContext, body.id, operationType)) {
-        await post(writeContext, body);
-      }
-      return { id: body.id };
+      const isNew = await claimOperation(writeContext, body.id, operationType);
+      if (isNew) await post(writeContext, body);
+      return { id: body.id, isReplay: !isNew };
     });
 }
 

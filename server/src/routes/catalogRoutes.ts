@@ -2,6 +2,7 @@ import * as catalogController from '../controllers/catalogController';
 import { itemChangesInput, itemInput } from '../domain/catalog/itemInputs';
 import { defineRoute } from '../http/route';
 import { idParams, idResponse } from '../schemas/commonSchemas';
+import { postingResponse } from '../schemas/stockSchemas';
 
 export const catalogRoutes = [
   defineRoute({
@@ -10,7 +11,7 @@ export const catalogRoutes = [
     summary: 'Create an item; a service or package needs an Owner',
     access: 'manageStock',
     body: itemInput,
-    response: idResponse,
+    response: postingResponse,
     controller: catalogController.createItem,
   }),
   defineRoute({

@@ -7,13 +7,13 @@ import {
   writeOffInput,
 } from '../domain/stock/stockInputs';
 import { defineRoute } from '../http/route';
-import { idResponse } from '../schemas/commonSchemas';
 import {
   movementBody,
   movementListQuery,
   movementListResponse,
   movementParams,
   movementResponse,
+  postingResponse,
 } from '../schemas/stockSchemas';
 
 export const stockRoutes = [
@@ -41,7 +41,7 @@ export const stockRoutes = [
     summary: 'Post one movement of one item',
     access: 'manageStock',
     body: movementBody,
-    response: idResponse,
+    response: postingResponse,
     controller: stockController.postMovement,
   }),
   defineRoute({
@@ -50,7 +50,7 @@ export const stockRoutes = [
     summary: 'Receive a delivery at cost',
     access: 'manageStock',
     body: deliveryInput,
-    response: idResponse,
+    response: postingResponse,
     controller: stockController.postDelivery,
   }),
   defineRoute({
@@ -59,7 +59,7 @@ export const stockRoutes = [
     summary: 'Post the differences that a count found',
     access: 'manageStock',
     body: countInput,
-    response: idResponse,
+    response: postingResponse,
     controller: stockController.postCount,
   }),
   defineRoute({
@@ -68,7 +68,7 @@ export const stockRoutes = [
     summary: 'Write off stock',
     access: 'manageStock',
     body: writeOffInput,
-    response: idResponse,
+    response: postingResponse,
     controller: stockController.postWriteOff,
   }),
   defineRoute({
@@ -77,7 +77,7 @@ export const stockRoutes = [
     summary: "Move stock to another branch at the source's average cost",
     access: 'manageStock',
     body: transferInput,
-    response: idResponse,
+    response: postingResponse,
     controller: stockController.postTransfer,
   }),
   defineRoute({
@@ -86,7 +86,7 @@ export const stockRoutes = [
     summary: 'Set the unit cost of the stock on hand',
     access: 'manageStock',
     body: revaluationInput,
-    response: idResponse,
+    response: postingResponse,
     controller: stockController.postRevaluation,
   }),
 ];

@@ -42,6 +42,14 @@ export const movementBody = z
   .describe('Only the server posts the reasons sale, return and cost_correction.');
 export type MovementBody = z.infer<typeof movementBody>;
 
+export const postingResponse = z
+  .object({
+    id: z.string(),
+    isReplay: z.boolean().describe('True when this id was posted before and the body was ignored.'),
+  })
+  .meta({ id: 'PostingResponse' });
+export type PostingResponse = z.infer<typeof postingResponse>;
+
 const movementIdField = z.coerce.number().pipe(z.int().positive());
 
 export const movementParams = z.object({ id: movementIdField });

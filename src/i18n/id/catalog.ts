@@ -1,5 +1,153 @@
 import type * as en from '../en/catalog';
 
-export const messages: typeof en.messages = {};
+export const messages: typeof en.messages = {
+  search: 'Cari nama, SKU, atau barcode',
+  import: 'Impor spreadsheet',
+  allCategories: 'Semua kategori',
+  each: '{{amount}} per unit',
+  removeLine: 'Hapus {{name}}',
+  taxIncluded: 'Termasuk pajak',
+  taxExcluded: 'Sebelum pajak',
+  minutes_one: '{{count, number}} menit',
+  minutes_other: '{{count, number}} menit',
+  serviceCount_one: '{{count, number}} layanan',
+  serviceCount_other: '{{count, number}} layanan',
+  ingredientCount_one: '{{count, number}} bahan',
+  ingredientCount_other: '{{count, number}} bahan',
+  types: {
+    product: {
+      add: 'Tambah produk',
+      new: 'Produk baru',
+      edit: 'Ubah produk',
+      count_one: '{{count, number}} produk',
+      count_other: '{{count, number}} produk',
+      emptyTitle: 'Belum ada produk',
+      emptyMessage: 'Tambahkan barang yang Anda jual, atau impor seluruh daftar dari spreadsheet.',
+    },
+    service: {
+      add: 'Tambah layanan',
+      new: 'Layanan baru',
+      edit: 'Ubah layanan',
+      count_one: '{{count, number}} layanan',
+      count_other: '{{count, number}} layanan',
+      emptyTitle: 'Belum ada layanan',
+      emptyMessage: 'Layanan grooming, hotel, dan klinik dapat dipesan dan dijual.',
+    },
+    package: {
+      add: 'Tambah paket',
+      new: 'Paket baru',
+      edit: 'Ubah paket',
+      count_one: '{{count, number}} paket',
+      count_other: '{{count, number}} paket',
+      emptyTitle: 'Belum ada paket',
+      emptyMessage:
+        'Gabungkan layanan dengan satu harga. Pelanggan membayar sekali dan memakainya bertahap.',
+    },
+    drug: {
+      add: 'Tambah obat',
+      new: 'Obat baru',
+      edit: 'Ubah obat',
+      count_one: '{{count, number}} obat',
+      count_other: '{{count, number}} obat',
+      emptyTitle: 'Belum ada obat',
+      emptyMessage: 'Tambahkan obat yang diresepkan dokter Anda.',
+    },
+    compound: {
+      add: 'Tambah racikan',
+      new: 'Racikan baru',
+      edit: 'Ubah racikan',
+      count_one: '{{count, number}} racikan',
+      count_other: '{{count, number}} racikan',
+      emptyTitle: 'Belum ada racikan',
+      emptyMessage: 'Racikan dibuat dari obat Anda. Penjualannya mengurangi stok obat tersebut.',
+    },
+  },
+  sections: { details: 'Rincian', stock: 'Stok' },
+  fields: {
+    type: 'Jenis item',
+    category: 'Kategori',
+    sku: 'SKU',
+    barcode: 'Barcode',
+    unit: 'Satuan',
+    cost: 'Harga pokok',
+    margin: 'Margin',
+    saving: 'Pelanggan hemat',
+    kind: 'Jenis',
+    duration: 'Durasi',
+    openingStock: 'Stok awal',
+    minimumStock: 'Stok minimum',
+  },
+  components: {
+    package: {
+      title: 'Layanan dalam paket',
+      add: 'Tambah layanan',
+      empty: 'Pilih layanan yang termasuk dalam paket ini.',
+      qty: 'Jumlah pemakaian',
+      total: 'Jika dibeli terpisah',
+    },
+    compound: {
+      title: 'Bahan',
+      add: 'Tambah bahan',
+      empty: 'Pilih obat untuk satu unit racikan ini.',
+      qty: 'Jumlah per unit terjual',
+      total: 'Biaya bahan',
+    },
+  },
+  form: {
+    saved: '{{name}} tersimpan',
+    costHint: 'Harga beli per unit',
+    durationHint: 'Lama bawaan untuk satu pemesanan.',
+    minutesSuffix: 'menit',
+    unitExample: 'pcs, sak, kg',
+    doseExample: 'tablet, ml',
+    margin: 'Margin {{percent}}: Anda untung {{amount}} per unit.',
+    loss: 'Di bawah harga pokok: Anda rugi {{amount}} per unit.',
+    saving: 'Pelanggan hemat {{amount}} dengan paket ini.',
+    surcharge: 'Lebih mahal {{amount}} daripada layanan yang dibeli terpisah.',
+    minimumHint: 'Item ditandai menipis saat stoknya mencapai minimum.',
+    uncostedStock:
+      'Tanpa harga pokok, stok ini tidak bernilai dan seluruh penjualannya dihitung sebagai laba.',
+    revalue: 'Revaluasi juga stok yang ada',
+    revalueHint:
+      'Nilainya akan berubah dari {{before}} menjadi {{after}}. Jika tidak, harga pokok baru hanya berlaku untuk barang masuk berikutnya.',
+  },
+  detail: {
+    placeholder: 'Rincian item tampil di sini',
+    archived:
+      'Diarsipkan. Tetap ada di riwayat, tetapi tidak dapat dijual, dipesan, atau diresepkan.',
+    defaultCost: 'Untuk barang masuk',
+    recipeCost: 'Dari bahannya',
+  },
+  archive: {
+    title: 'Arsipkan {{name}}?',
+    message:
+      'Item ini tidak lagi dapat dijual, dipesan, atau diresepkan. Penjualan dan laporan lama tetap memuatnya, dan Anda dapat memulihkannya kapan saja.',
+    hasStock: 'Stoknya masih ada dan tetap bernilai sampai Anda menghapusnya.',
+    usedIn: 'Masih menjadi bagian dari {{names}}.',
+    bookings_one: '{{count, number}} pemesanan mendatang tetap memakai layanan ini',
+    bookings_other: '{{count, number}} pemesanan mendatang tetap memakai layanan ini',
+    done: '{{name}} diarsipkan',
+  },
+  picker: {
+    empty: 'Item yang sesuai muncul di sini setelah ditambahkan ke katalog.',
+    done_one: 'Selesai · {{count, number}} dipilih',
+    done_other: 'Selesai · {{count, number}} dipilih',
+  },
+  scanner: {
+    title: 'Pindai barcode',
+    hint: 'Arahkan barcode ke kamera.',
+    denied: 'Izinkan kamera di pengaturan perangkat untuk memindai',
+    failed: 'Kamera tidak dapat dibuka',
+    typeInstead: 'Anda juga dapat menutup ini dan mengetik barcode-nya.',
+  },
+};
 
-export const errors: typeof en.errors = {};
+export const errors: typeof en.errors = {
+  sku_taken: 'SKU {{sku}} sudah dipakai oleh {{name}}.',
+  components_required: 'Tambahkan setidaknya satu.',
+  invalid_component: '{{name}} tidak dapat menjadi bagian dari item ini.',
+  fractional_service_qty: 'Masukkan jumlah pemakaian {{name}} dalam bilangan bulat.',
+  duplicate_item: 'Setiap item hanya boleh dicantumkan sekali.',
+  earlier_attempt_saved:
+    'Percobaan sebelumnya ternyata sudah tersimpan, tanpa perubahan Anda setelahnya. Kembali dan periksa.',
+};

@@ -1,0 +1,145 @@
+import { isStockedType } from '@domain/catalog/itemRules';
+import type { ItemType } from '@domain/enums';
+import { getStockId } from '@domain/ids';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Item } from '@/api/types';
+import {
+  Button,
+  EmptyState,
+  Icon,
+  ListRow,
+  NoMatchState,
+  Sheet,
+  VirtualList,
+} from '@/components/ui';
+import { useSession } from '@/contexts/SessionContext';
+import { useFormat } from '@/i18n';
+import { findItemByCode, getItemSearchFields } from '@/search/itemSearch';
+import { useSearch } from '@/search/useSearch';
+import { useRecords, useTable } from '@/sync/hooks';
+
+import { ItemIcon } from './ItemIcon';
+import { ItemSearchField } from './ItemSearchField';
+import { joinParts, useItemText } from './useItemText';
+
+export interface ItemPickerProps {
+  visible: boolean;
+  title: string;
+  types: readonly ItemType[];
+  filter?: (item: Item) => boolean;
+  /** The branch whose stock is shown; by default the active one. */
+  branchId?: string;
+  selectedIds?: readonly string[];
+  /** Stays open after a selection; `onSelect` also reports a tap on a selected item. */
+  multiple?: boolean;
+  onSelect: (item: Item) => void;
+  onClose: () => void;
+}
+
+function ItemChoices({
+  types,
+  filter,
+  branchId,
+  selectedIds = [],
+  multiple,
+  onSelect,
+  onClose,
+}: ItemPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { formatQty, describeItem } = useItemText();
+  const { branch } = useSession();
+  const stockTable = useTable('stock');
+  const [query, setQuery] = useState('');
+  const allItems = useRecords('item');
+  const isOffered = (item: Item): boolean =>
+    !item.archived && types.includes(item.type) && (filter?.(item) ?? true);
+  const items = useSearch(allItems, getItemSearchFields, query).filter(isOffered);
+
+  function selectItem(item: Item): void {
+    if (!multiple) onClose();
+    onSelect(item);
+  }
+
+  function selectByCode(code: string): void {
+    const item = findItemByCode(allItems.filter(isOffered), code);
+    if (!item || selectedIds.includes(item.id)) return;
+    setQuery('');
+    selectItem(item);
+  }
+
+  function getSubtitle(item: Item): string {
+    if (!isStockedType(item.type)) return joinParts([money(item.price), describeItem(item)]);
+    const qty = stockTable.get(getStockId(branchId ?? branch.id, item.id))?.qty ?? 0;
+    return joinParts([money(item.price), t('stock.onHand', { qty: formatQty(qty, item.unit) })]);
+  }
+
+  function renderItem(item: Item): ReactElement {
+    const isSelected = selectedIds.includes(item.id);
+    return (
+      <ListRow
+        role={multiple ? 'checkbox' : 'radio'}
+        aria-checked={isSelected}
+        leading={<ItemIcon item={item} />}
+        title={item.name}
+        subtitle={getSubtitle(item)}
+        chevron={false}
+        trailing={
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'add-circle-outline'}
+            size={24}
+            tone={isSelected ? 'brand' : 'muted'}
+          />
+        }
+        onPress={() => selectItem(item)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ItemSearchField value={query} onChange={setQuery} onCode={selectByCode} />
+      <VirtualList
+        variant="plain"
+        items={items}
+        getKey={(item) => item.id}
+        renderItem={renderItem}
+        empty={
+          query ? (
+            <NoMatchState query={query} onClear={() => setQuery('')} />
+          ) : (
+            <EmptyState
+              icon="cube-outline"
+              title={t('common.noOptions')}
+              message={t('catalog.picker.empty')}
+            />
+          )
+        }
+      />
+    </>
+  );
+}
+
+/** A searchable sheet of unarchived items. It indexes the catalog only while it is open. */
+export function ItemPicker(props: ItemPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { visible, title, multiple, selectedIds = [], onClose } = props;
+  const doneLabel =
+    selectedIds.length > 0
+      ? t('catalog.picker.done', { count: selectedIds.length })
+      : t('common.done');
+
+  return (
+    <Sheet
+      visible={visible}
+      title={title}
+      scroll={false}
+      footer={multiple && <Button label={doneLabel} onPress={onClose} />}
+      onClose={onClose}
+    >
+      <ItemChoices {...props} />
+    </Sheet>
+  );
+}
