@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { storage } from '@/platform/storage';
 import { tokenStore } from '@/platform/tokenStore';
@@ -22,7 +22,8 @@ function renderApp(server) {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }, SLOW));
+  const button = await screen.findByRole('button', { name }, SLOW);
+  await act(async () => fireEvent.press(button));
 }
 
 async function fillField(label, text) {

@@ -1,5 +1,8 @@
 /** A write failed because the device or browser has no storage left. Nothing was saved. */
 export class StorageFullError extends Error {
+  /** The app words errors by their code. */
+  readonly code = 'storage_full';
+
   constructor(key: string, cause: unknown) {
     super(`Storage is full: could not write key ${key}`, { cause });
     this.name = 'StorageFullError';

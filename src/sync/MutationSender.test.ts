@@ -115,6 +115,17 @@ it('keeps a mutation whose reply was lost, and the server applies it once', asyn
   expect(listAcceptedNames(server)).toEqual(['Dewi']);
 });
 
+it('sends a write as saved offline when it had to wait, though the device seemed online', async () => {
+  const { server, device, clock } = await createSyncedDevice();
+  const delivery = { offlineCreated: false, shownAsSaved: true };
+  await device.writer.addMutation('customer.create', createCustomer('Dewi'), delivery);
+  clock.nowMs += 21_000;
+
+  await device.push();
+
+  expect(server.mutations).toMatchObject([{ offlineCreated: true }]);
+});
+
 it.each([429, 502, 503])('keeps waiting through any number of %i answers', async (status) => {
   const { server, device } = await createSyncedDevice();
   await device.addCustomer('Dewi');

@@ -1,6 +1,12 @@
 import { LIMITS } from '@domain/limits';
 
-import { hasErrorCode, readData, ResponseError, type ApiClient } from '@/api/client';
+import {
+  hasErrorCode,
+  readData,
+  REQUEST_TIMEOUT_MS,
+  ResponseError,
+  type ApiClient,
+} from '@/api/client';
 import type { Schemas } from '@/api/types';
 
 import type { DeviceRegistration } from './DeviceRegistration';
@@ -25,6 +31,12 @@ function isCausedByBatch(error: unknown): error is ResponseError {
     error instanceof ResponseError &&
     (error.status === 500 || INVALID_PUSH_STATUSES.includes(error.status))
   );
+}
+
+/** A device may not know that it is offline, but its write then waits longer than a request. */
+function wasSavedOffline(mutation: QueuedMutation, nowMs: number): boolean {
+  const isDelayed = nowMs - mutation.sequence > REQUEST_TIMEOUT_MS;
+  return mutation.offlineCreated || (mutation.shownAsSaved && isDelayed);
 }
 
 /** Sends the queue in order and records each answer. */
@@ -100,7 +112,11 @@ export class MutationSender {
   }
 
   private async postBatch(deviceId: string, batch: QueuedMutation[]): Promise<PushResponse> {
-    const mutations = batch.map(toEnvelope) as Schemas['Mutation'][];
+    const nowMs = this.options.clock.now();
+    const mutations = batch.map((mutation) => ({
+      ...toEnvelope(mutation),
+      offlineCreated: wasSavedOffline(mutation, nowMs),
+    })) as Schemas['Mutation'][];
     try {
       return await readData(this.api.POST('/sync', { body: { deviceId, mutations } }));
     } catch (error) {
@@ -119,7 +135,8 @@ export class MutationSender {
       if (!sent || !current) return [];
       // The user stopped waiting meanwhile, so the server must judge it again as saved offline.
       if (result.error && current.shownAsSaved !== sent.shownAsSaved) return [];
-      return [{ ...current, state: this.getAnsweredState(current, result, response.version) }];
+      const state = this.getAnsweredState(current, result, response.version);
+      return [{ ...current, state, shownAsSaved: current.shownAsSaved || !result.error }];
     });
     await this.queue.update(answered);
   }

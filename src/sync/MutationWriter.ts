@@ -94,7 +94,7 @@ export class MutationWriter {
     try {
       return await this.options.runExclusive(LOCK_NAME, write);
     } catch (error) {
-      if (error instanceof StorageFullError) throw new ApiError(507, 'storage_full', error.message);
+      if (error instanceof StorageFullError) throw new ApiError(507, error.code, error.message);
       throw error;
     }
   }

@@ -19,7 +19,7 @@ export type MutationState =
 /** The stored form of a mutation. It may only gain optional fields, as queues outlive upgrades. */
 export interface QueuedMutation extends ReducerContext {
   id: string;
-  /** Orders the queue. */
+  /** The device's time in milliseconds, made strictly increasing. Orders the queue. */
   sequence: number;
   type: MutationType;
   payload: PayloadOf<MutationType>;
