@@ -1,12 +1,9 @@
-import { createConflictError, findBookingConflict } from '@domain/bookings/bookingConflicts';
-import { toBusinessDate } from '@domain/dates';
 import { ApiError, ForbiddenError, NotFoundError } from '@domain/errors';
 import {
   mutationDefinitions,
   parseMutationType,
   parsePayload,
   type MutationEnvelope,
-  type PayloadOf,
 } from '@domain/mutations';
 import { assertPermission, hasPermission, worksInBranch } from '@domain/permissions';
 import { canReceiveRecords } from '@domain/recordAccess';
@@ -38,7 +35,7 @@ function omitCosts(staff: Staff, { type, data }: RecordChange): unknown {
   return type === 'stock' ? { ...data, value: undefined } : data;
 }
 
-/** The records of one business. It applies mutations with the app's own reducers. */
+/** The records of one business. The app's reducers apply its mutations, and refuse conflicts. */
 export class FakeBusiness {
   readonly database = new RecordDatabase();
   /** The accepted mutations, in order. */
@@ -113,7 +110,7 @@ export class FakeBusiness {
     const results: Schemas['MutationResult'][] = [];
     for (const mutation of mutations) {
       try {
-        this.applyMutation(staff, deviceId, mutation, now);
+        this.applyMutation(staff, deviceId, mutation);
         results.push({ id: mutation.id, status: 200 });
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
@@ -134,12 +131,7 @@ export class FakeBusiness {
     return { version: this.version, results, ...results.find(({ error }) => error)?.error };
   }
 
-  private applyMutation(
-    staff: Staff,
-    deviceId: string,
-    mutation: MutationEnvelope,
-    now: Date,
-  ): void {
+  private applyMutation(staff: Staff, deviceId: string, mutation: MutationEnvelope): void {
     if (this.mutations.some(({ id }) => id === mutation.id)) return;
     if (!staff.active) {
       throw new ForbiddenError('staff_deactivated', `staff ${staff.id} is deactivated`);
@@ -152,27 +144,9 @@ export class FakeBusiness {
     const plannedRejection = this.plannedRejections.shift();
     if (plannedRejection) throw plannedRejection;
 
-    if (type === 'booking.create' && !mutation.offlineCreated) {
-      this.assertNoBookingConflict(parsePayload(type, payload), now);
-    }
-
     const context = { ...mutation, type, payload, staffId: staff.id, deviceId };
     for (const change of reduceMutation(this.database.view, context)) this.applyChange(change);
     this.mutations.push(mutation);
-  }
-
-  private assertNoBookingConflict(payload: PayloadOf<'booking.create'>, now: Date): void {
-    const { view } = this.database;
-    const booking = { ...payload, status: 'booked' as const, formerRooms: [] };
-    const conflict = findBookingConflict(booking, {
-      bookings: view.list('booking'),
-      visits: view.list('visit'),
-      rooms: view.list('room'),
-      today: toBusinessDate(now, view.get('branch', payload.branchId)?.timeZone ?? 'UTC'),
-    });
-    if (conflict) {
-      throw createConflictError(booking, conflict, (petId) => view.get('pet', petId)?.name ?? '');
-    }
   }
 
   private assertBranchAccess(staff: Staff, branchId: string): void {

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient, readData, type ApiClient, type ApiConnection } from '@/api/client';
 import type { Schemas } from '@/api/types';
 import { FAKE_API_URL, FakeServer } from '@dev/fakeServer';
+import { getMembership } from '@dev/fakeServer/FakeAccounts';
 import { createCustomer } from '@test/mutations';
+import { buildRecord } from '@test/records';
 
 import {
   createItem,
@@ -35,6 +37,8 @@ interface Target extends Omit<ApiConnection, 'token'> {
   addGroomingService: (business: TestBusiness) => Promise<string>;
 }
 
+const GROOMING_SERVICE = { type: 'service', serviceCategory: 'groom', durationMin: 60 } as const;
+
 const fakeServer = new FakeServer();
 
 export const TARGETS: Target[] = [
@@ -44,8 +48,7 @@ export const TARGETS: Target[] = [
     fetch,
     addGroomer: async (business) =>
       (await inviteStaff(business, { role: 'groomer', name: 'Rina' })).token,
-    addGroomingService: (business) =>
-      createItem(business, { type: 'service', serviceCategory: 'groom', durationMin: 60 }),
+    addGroomingService: (business) => createItem(business, GROOMING_SERVICE),
   },
   {
     name: 'fake server',
@@ -53,7 +56,11 @@ export const TARGETS: Target[] = [
     fetch: fakeServer.fetch,
     addGroomer: async ({ owner, branchId }) =>
       fakeServer.accounts.addColleague(owner.token, 'groomer', [branchId]),
-    addGroomingService: async () => randomUUID(),
+    async addGroomingService({ owner }) {
+      const service = buildRecord('item', GROOMING_SERVICE);
+      getMembership(fakeServer.accounts.getUser(owner.token)).business.putRecord('item', service);
+      return service.id;
+    },
   },
 ];
 
