@@ -11,6 +11,7 @@ import { FAKE_API_URL, FakeServer } from '@dev/fakeServer';
 import { FakeBusiness } from '@dev/fakeServer/FakeBusiness';
 import type { FakeRoutes } from '@dev/fakeServer/routes';
 
+import { MemoryPhotoStore } from './MemoryPhotoStore';
 import { MemoryStorage } from './MemoryStorage';
 import { buildRecord, TEST_BRANCH_ID, TEST_BUSINESS_ID, TEST_NOW, TEST_STAFF_ID } from './records';
 
@@ -94,6 +95,7 @@ export class TestServer extends FakeServer {
       staffId: TEST_STAFF_ID,
       deviceName: 'Test device',
       storage: new MemoryStorage(),
+      photoStore: new MemoryPhotoStore(),
       clock: this.clock,
       runExclusive: createMutex(),
     };

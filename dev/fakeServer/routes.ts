@@ -75,6 +75,8 @@ export function createRoutes(accounts: FakeAccounts, clock: Clock): FakeRoutes {
     'POST /devices': ({ token }) =>
       getMembership(accounts.getActiveUser(token)).business.registerDevice(),
 
+    'PUT /photos/:id': ({ token }) => void accounts.getActiveUser(token),
+
     'GET /sync': async (request) => {
       const { since, timeoutSeconds } = request.query;
       const { business, staff } = getMembership(accounts.getActiveUser(request.token));

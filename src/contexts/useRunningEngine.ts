@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { subscribeToConnectivity, subscribeToForeground } from '@/platform/appEvents';
 import { systemClock } from '@/platform/clock';
 import { getDeviceName } from '@/platform/deviceName';
+import { photoStore } from '@/platform/photoStore';
 import { runExclusive } from '@/platform/runExclusive';
 import { storage } from '@/platform/storage';
 import { SyncEngine } from '@/sync/SyncEngine';
@@ -24,7 +25,13 @@ export function useRunningEngine({
   const [loadResult, setLoadResult] = useState<LoadResult | null>(null);
 
   useEffect(() => {
-    const platform = { storage, runExclusive, clock: systemClock, deviceName: getDeviceName() };
+    const platform = {
+      storage,
+      photoStore,
+      runExclusive,
+      clock: systemClock,
+      deviceName: getDeviceName(),
+    };
     const engine = new SyncEngine({
       ...platform,
       apiUrl,

@@ -2,6 +2,7 @@ import type { ApiError } from '@domain/errors';
 import { createStore } from 'zustand/vanilla';
 
 import { createApiClient, hasErrorCode, isConnectionError } from '@/api/client';
+import { UPLOAD_TIMEOUT_MS } from '@/api/fileUpload';
 import { createMutex } from '@/platform/mutex';
 import { StorageFullError } from '@/platform/StorageFullError';
 import type { Unsubscribe } from '@/platform/types';
@@ -11,6 +12,7 @@ import { DeviceRegistration } from './DeviceRegistration';
 import { MutationQueue } from './MutationQueue';
 import { MutationSender } from './MutationSender';
 import { MutationWriter } from './MutationWriter';
+import { PhotoQueue } from './PhotoQueue';
 import { isOutstanding, isUnconfirmed } from './queuedMutation';
 import { Replica } from './Replica';
 import { ServerClock } from './ServerClock';
@@ -25,6 +27,7 @@ export class SyncClient {
   readonly store = createStore(() => INITIAL_SYNC_STATE);
   readonly replica: Replica;
   readonly queue: MutationQueue;
+  readonly photoQueue: PhotoQueue;
   readonly writer: MutationWriter;
   readonly registration: DeviceRegistration;
   readonly serverClock: ServerClock;
@@ -37,13 +40,15 @@ export class SyncClient {
 
   constructor(options: SyncOptions) {
     const { storage, clock, userId } = options;
-    const api = createApiClient({
-      ...options,
-      onUnauthorized: (error) => this.handleUnauthorized(error),
-    });
+    const onUnauthorized = (error: ApiError): void => this.handleUnauthorized(error);
+    const api = createApiClient({ ...options, onUnauthorized });
+    const uploadApi = createApiClient({ ...options, onUnauthorized, timeoutMs: UPLOAD_TIMEOUT_MS });
 
     this.replica = new Replica(options);
     this.queue = new MutationQueue(storage, userId, () => this.publishState());
+    this.photoQueue = new PhotoQueue(uploadApi, options, (waitingPhotoIds) =>
+      this.store.setState({ waitingPhotoIds }),
+    );
     this.registration = new DeviceRegistration(api, options);
     this.serverClock = new ServerClock(storage, clock);
     this.sender = new MutationSender(api, this.queue, this.registration, options);
@@ -62,6 +67,7 @@ export class SyncClient {
   async load(): Promise<void> {
     await Promise.all([this.replica.load(), this.registration.load(), this.serverClock.load()]);
     await this.queue.load();
+    await this.photoQueue.load();
     this.hasUnsentMutationsOfOthers = await this.queue.hasUnsentMutationsOfOthers();
     this.publishState();
   }

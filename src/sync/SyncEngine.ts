@@ -2,7 +2,7 @@ import { ApiError } from '@domain/errors';
 import type { MutationType, PayloadOf } from '@domain/mutations';
 
 import { REQUEST_TIMEOUT_MS } from '@/api/client';
-import type { Unsubscribe } from '@/platform/types';
+import type { Bytes, Unsubscribe } from '@/platform/types';
 
 import type { Delivery, UnnumberedSale } from './MutationWriter';
 import type { MutationState } from './queuedMutation';
@@ -25,6 +25,7 @@ export class SyncEngine {
   readonly savedResults: SavedResults;
   private readonly pullLoop: RetryLoop;
   private readonly pushLoop: RetryLoop;
+  private readonly photoLoop: RetryLoop;
   private readonly stopController = new AbortController();
   private pollController = new AbortController();
   private isWaitingForChanges = false;
@@ -37,7 +38,9 @@ export class SyncEngine {
     this.savedResults = new SavedResults(options.storage, options.userId);
     this.pullLoop = new RetryLoop(options.clock, () => this.poll(), MIN_PULL_GAP_MS);
     this.pushLoop = new RetryLoop(options.clock, () => this.pushAfterPull());
-    this.client.subscribeToPulls(({ isReset }) => {
+    this.photoLoop = new RetryLoop(options.clock, () => this.client.photoQueue.uploadAll());
+    this.client.subscribeToPulls(({ isReset, isReconnect }) => {
+      if (isReconnect) this.photoLoop.requestRun();
       if (isReset) this.pushLoop.requestRun();
     });
   }
@@ -49,12 +52,14 @@ export class SyncEngine {
     });
     this.pullLoop.start();
     this.pushLoop.start();
+    this.photoLoop.start();
   }
 
   stop(): void {
     this.unsubscribe?.();
     this.pullLoop.stop();
     this.pushLoop.stop();
+    this.photoLoop.stop();
     this.pollController.abort();
     this.stopController.abort();
   }
@@ -63,6 +68,7 @@ export class SyncEngine {
   syncNow(): void {
     this.interruptLongPoll();
     this.pullLoop.requestRun();
+    this.photoLoop.requestRun();
   }
 
   /** Resolves when the copy has what the server has now, or the attempt has failed. */
@@ -88,6 +94,13 @@ export class SyncEngine {
     const saleNumber = await this.client.writer.addSale(sale, this.getSavedDelivery());
     this.requestPush();
     return saleNumber;
+  };
+
+  /** Resolves to the photo's `photoUrl` once the photo is stored on the device. */
+  enqueuePhoto = async (bytes: Bytes): Promise<string> => {
+    const photoUrl = await this.client.photoQueue.add(bytes);
+    this.photoLoop.requestRun();
+    return photoUrl;
   };
 
   /** Waits for the server's answer and throws its rejection. Without an answer it saves offline. */

@@ -17,6 +17,7 @@ export type SyncActions = Pick<
   SyncEngine,
   | 'enqueueMutation'
   | 'enqueueSale'
+  | 'enqueuePhoto'
   | 'submitMutation'
   | 'retryMutation'
   | 'dismissMutation'
@@ -90,7 +91,7 @@ export function useSyncStatus(): SyncStatus {
       isOnline: state.isOnline,
       lastSyncedAt: state.lastSyncedAt,
       isStorageFull: state.isStorageFull,
-      waitingCount: state.waitingMutations.length,
+      waitingCount: state.waitingMutations.length + state.waitingPhotoIds.length,
       rejectedCount: state.rejectedMutations.length,
     })),
   );

@@ -7,6 +7,11 @@ export function getQueuePrefix(userId: string): string {
   return `${QUEUE_PREFIX}${userId}/`;
 }
 
+/** Outlives sign-out. */
+export function getPhotoQueuePrefix(userId: string): string {
+  return `photoQueue/${userId}/`;
+}
+
 /** Everything under this prefix is removed at sign-out and at a reset. */
 export function getCachePrefix(userId: string): string {
   return `cache/${userId}/`;

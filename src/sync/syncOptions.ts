@@ -1,6 +1,6 @@
 import type { Clock } from '@/platform/clock';
 import type { RunExclusive } from '@/platform/mutex';
-import type { KeyValueStorage } from '@/platform/types';
+import type { KeyValueStorage, PhotoStore } from '@/platform/types';
 
 /** Everything that the engine needs from its platform, so that it also runs in Node. */
 export interface SyncOptions {
@@ -12,6 +12,7 @@ export interface SyncOptions {
   staffId: string;
   deviceName: string;
   storage: KeyValueStorage;
+  photoStore: PhotoStore;
   clock: Clock;
   runExclusive: RunExclusive;
 }

@@ -16,6 +16,7 @@ export interface SyncState {
   isStorageFull: boolean;
   access: 'granted' | 'sessionEnded' | 'deactivated';
   waitingMutations: readonly QueuedMutation[];
+  waitingPhotoIds: readonly string[];
   /** Also holds those that fail repeatedly. */
   rejectedMutations: readonly QueuedMutation[];
 }
@@ -29,6 +30,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   isStorageFull: false,
   access: 'granted',
   waitingMutations: [],
+  waitingPhotoIds: [],
   rejectedMutations: [],
 };
 

@@ -3,6 +3,7 @@ import { systemClock } from '@/platform/clock';
 import { createMutex } from '@/platform/mutex';
 import { SyncClient } from '@/sync/SyncClient';
 import type { SyncOptions } from '@/sync/syncOptions';
+import { MemoryPhotoStore } from '@test/MemoryPhotoStore';
 import { MemoryStorage } from '@test/MemoryStorage';
 
 import { SERVER_URL } from '../../support/settings';
@@ -25,6 +26,7 @@ export async function createDeviceOptions(
     staffId: staff.id,
     deviceName: 'Test device',
     storage: new MemoryStorage(),
+    photoStore: new MemoryPhotoStore(),
     clock: systemClock,
     runExclusive: createMutex(),
   };

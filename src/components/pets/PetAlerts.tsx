@@ -8,5 +8,12 @@ export function PetAlerts({ pet }: { pet: Pet | undefined }): ReactElement | nul
   const { t } = useTranslation();
 
   if (!pet?.alerts) return null;
-  return <Banner tone="warning" title={t('customers.pet.alerts')} message={pet.alerts} />;
+  return (
+    <Banner
+      tone="error"
+      icon="warning-outline"
+      title={t('customers.pet.alerts')}
+      message={pet.alerts}
+    />
+  );
 }

@@ -1,9 +1,11 @@
 import { findCommonSpecies, type CommonSpecies } from '@domain/customers/species';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Pet } from '@/api/types';
+import { PhotoLayer } from '@/components/photos/PhotoLayer';
 import { Avatar } from '@/components/ui';
-import type { Tone } from '@/theme';
+import { radii, type Tone } from '@/theme';
 
 const SPECIES_TONES: Record<CommonSpecies, Tone> = {
   Dog: 'hotel',
@@ -18,9 +20,18 @@ interface PetAvatarProps {
   size?: number;
 }
 
-export function PetAvatar({ pet, size }: PetAvatarProps): ReactElement {
+export function PetAvatar({ pet, size = 40 }: PetAvatarProps): ReactElement {
   const species = findCommonSpecies(pet?.species ?? '');
   const tone = species ? SPECIES_TONES[species] : 'info';
 
-  return <Avatar name={pet?.name ?? ''} icon="paw" tone={tone} size={size} />;
+  return (
+    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+      <Avatar name={pet?.name ?? ''} icon="paw" tone={tone} size={size} />
+      {pet?.photoUrl && <PhotoLayer photoUrl={pet.photoUrl} label={pet.name} />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', borderRadius: radii.pill },
+});

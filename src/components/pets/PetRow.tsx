@@ -24,7 +24,8 @@ export function PetRow({ pet, showOwner, ...rowProps }: PetRowProps): ReactEleme
 
   function renderBadge(): ReactElement | null {
     if (pet.deceased) return <Badge tone="neutral" label={t('customers.pet.deceased')} />;
-    if (pet.alerts) return <Badge tone="warning" icon="warning" label={t('customers.pet.alert')} />;
+    if (pet.alerts)
+      return <Badge tone="error" icon="warning-outline" label={t('customers.pet.alert')} />;
     return isPending ? <Badge tone="warning" label={t('common.savedHere')} /> : null;
   }
 

@@ -11,7 +11,8 @@ export function useSignOutWarning(signOut: () => Promise<void>): () => Promise<v
   const { queue, store } = useSyncEngine().client;
 
   return async () => {
-    const count = queue.list().filter(({ state }) => state.status === 'waiting').length;
+    const mutationCount = queue.list().filter(({ state }) => state.status === 'waiting').length;
+    const count = mutationCount + store.getState().waitingPhotoIds.length;
     const needsConfirmation = count > 0 || !store.getState().isOnline;
     const isConfirmed =
       !needsConfirmation ||

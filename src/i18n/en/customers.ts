@@ -105,8 +105,8 @@ export const messages = {
     deniedMessage: "You can turn it on in the device's settings, or choose a file instead.",
     unreadable: "That file isn't a photo that can be opened. Choose another one.",
     unavailable: 'Photo not available yet',
-    waiting_one: '{{count}} photo',
-    waiting_other: '{{count}} photos',
+    waiting_one: '{{count}} photo is waiting to be sent',
+    waiting_other: '{{count}} photos are waiting to be sent',
   },
   marketing: {
     title: 'Marketing list',
@@ -130,5 +130,6 @@ export const messages = {
 };
 
 export const errors = {
+  photo_too_large: 'This photo is larger than 10 MB. Choose a smaller one.',
   future_birth_date: "The birth date can't be in the future.",
 };

@@ -108,8 +108,8 @@ export const messages: typeof en.messages = {
     deniedMessage: 'Aktifkan di pengaturan perangkat, atau pilih berkas sebagai gantinya.',
     unreadable: 'Berkas itu bukan foto yang bisa dibuka. Pilih yang lain.',
     unavailable: 'Foto belum tersedia',
-    waiting_one: '{{count}} foto',
-    waiting_other: '{{count}} foto',
+    waiting_one: '{{count}} foto menunggu dikirim',
+    waiting_other: '{{count}} foto menunggu dikirim',
   },
   marketing: {
     title: 'Daftar promosi',
@@ -133,5 +133,6 @@ export const messages: typeof en.messages = {
 };
 
 export const errors: typeof en.errors = {
+  photo_too_large: 'Foto ini lebih dari 10 MB. Pilih yang lebih kecil.',
   future_birth_date: 'Tanggal lahir tidak boleh di masa depan.',
 };

@@ -15,6 +15,7 @@ export function SyncStatusScreen(): ReactElement {
   const { can } = useSession();
   const { refresh } = useSyncActions();
   const waitingMutations = useSyncState((state) => state.waitingMutations);
+  const photoCount = useSyncState((state) => state.waitingPhotoIds.length);
   const rejectedMutations = useSyncState((state) => state.rejectedMutations);
   const reviewCount = useRecordsBy('rejectedMutation', 'status', 'pending').length;
 
@@ -26,6 +27,12 @@ export function SyncStatusScreen(): ReactElement {
           tone="warning"
           message={t('sync.status.reviewRejections', { count: reviewCount })}
           onPress={() => navigation.navigate('RejectedWrites')}
+        />
+      )}
+      {photoCount > 0 && (
+        <Banner
+          icon="image-outline"
+          message={t('customers.photo.waiting', { count: photoCount })}
         />
       )}
       {rejectedMutations.length > 0 && <SectionHeader title={t('sync.status.rejected')} />}
