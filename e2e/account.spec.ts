@@ -33,7 +33,7 @@ test('an invited doctor registers and joins with the e-mailed code', async ({ pa
   await fillField(page, 'Invite code', await waitForEmailCode(email));
   await pressButton(page, 'Join');
 
-  await expect(page.getByRole('tab', { name: 'Bookings' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
 });
 
 test('a user who forgot their password signs in with an e-mailed code', async ({ page }) => {
