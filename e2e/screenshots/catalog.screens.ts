@@ -59,7 +59,7 @@ test('catalog', async ({ page, signInAs }) => {
   await captureScreen(page, 'catalog-product');
 
   await pressButton(page, common.edit);
-  await page.getByLabel(catalog.fields.cost, { exact: true }).fill('45000');
+  await page.getByRole('textbox', { name: catalog.fields.cost, exact: true }).fill('45000');
   await waitForText(page, catalog.form.revalue);
   await captureScreen(page, 'catalog-product-edit');
 });
@@ -83,7 +83,7 @@ for (const type of ['package', 'compound'] as const) {
   test(`catalog ${type}`, async ({ page, signInAs }) => {
     const { catalog, common } = getTexts();
     await signInAs('owner', `catalog?type=${type}`);
-    await pressButton(page, /\d{2}[.,]000/);
+    await pressButton(page, /\d[.,]\d00/);
     await waitForText(page, catalog.components[type].title);
     await captureScreen(page, `catalog-${type}`);
 

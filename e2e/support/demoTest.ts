@@ -18,6 +18,12 @@ export const test = baseTest.extend<DemoFixtures>({
       if (!demoLogin) {
         throw new Error(`dev/demoLogins.json has no login with role ${role}`);
       }
+      // Staff of several branches are asked to choose one on a new device.
+      await page.addLocatorHandler(
+        page.getByRole('button', { name: /^Kemang Jl\./ }),
+        (branchButton) => branchButton.click(),
+        { times: 1 },
+      );
       await signIn(page, await logIn(demoLogin.email, demoLogin.password), path);
     }),
 });

@@ -19,6 +19,7 @@ import {
   Stack,
   Text,
 } from '@/components/ui';
+import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
 import { createDateFormat } from '@/i18n/dateFormat';
 import { useRecord } from '@/sync/hooks';
@@ -97,6 +98,7 @@ interface MovementLinksProps {
 function MovementLinks({ movement, linksToHistory }: MovementLinksProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { can } = useSession();
   const { saleId, saleNumber, itemId, branchId } = movement;
   if (!saleId && !linksToHistory) return null;
 
@@ -106,6 +108,7 @@ function MovementLinks({ movement, linksToHistory }: MovementLinksProps): ReactE
         <ListRow
           icon="receipt-outline"
           title={t('stock.movement.receipt', { number: saleNumber })}
+          onPress={can('sell') ? () => navigation.navigate('SaleDetail', { saleId }) : undefined}
         />
       )}
       {linksToHistory && (

@@ -92,7 +92,11 @@ export function Sheet({
                 />
               </Row>
               {scroll ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                <ScrollView
+                  tabIndex={0}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.body}
+                >
                   {children}
                 </ScrollView>
               ) : (
