@@ -1,3 +1,5 @@
+import { recordEntryReducers } from './recordEntryReducers';
 import type { Reducers } from './reducer';
+import { visitReducers } from './visitReducers';
 
-export const clinicReducers: Reducers = {};
+export const clinicReducers: Reducers = { ...visitReducers, ...recordEntryReducers };
