@@ -1,4 +1,4 @@
-import { VITAL_SIGNS } from '@domain/clinic/examination';
+import { BODY_SYSTEMS, VITAL_SIGNS } from '@domain/clinic/examination';
 import type { ClinicalVisit } from '@domain/clinic/medicalRecord';
 import { wasVisitDismissed } from '@domain/clinic/visitStatus';
 import type { RecordOf } from '@domain/records';
@@ -40,6 +40,7 @@ export function useRecordWording(): RecordWording {
       .filter((entry) => entry.finding === '')
       .map((entry) => t(`clinic.fields.${entry.system}`).toLowerCase());
     if (normalSystems.length === 0) return findings;
+    if (normalSystems.length === BODY_SYSTEMS.length) return [t('clinic.record.allNormal')];
     return [...findings, t('clinic.record.normalSystems', { systems: normalSystems.join(', ') })];
   }
 

@@ -1,0 +1,43 @@
+import { getChargeAmount } from '@domain/charges/chargeAmounts';
+import { writeOffInput } from '@domain/charges/writeOffInput';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWriteOffCharge } from '@/api/charges';
+import type { Charge } from '@/api/types';
+import { Button, ErrorBanner, FormTextField, Sheet, Text, useZodForm } from '@/components/ui';
+import { useFormat } from '@/i18n';
+
+interface WriteOffSheetProps {
+  charge: Charge;
+  onClose: () => void;
+}
+
+export function WriteOffSheet({ charge, onClose }: WriteOffSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const writeOff = useWriteOffCharge(charge.id);
+  const { control, handleSubmit, formState } = useZodForm(writeOffInput, { reason: '' });
+  const submit = handleSubmit((values) => writeOff.mutate(values, { onSuccess: onClose }));
+
+  return (
+    <Sheet
+      visible
+      title={t('clinic.writeOff.title', { name: charge.name })}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="danger"
+          label={t('clinic.writeOff.confirm', { amount: format.money(getChargeAmount(charge)) })}
+          loading={writeOff.isPending}
+          onPress={submit}
+        />
+      }
+    >
+      <Text tone="muted">{t(`clinic.writeOff.consequences.${charge.kind}`)}</Text>
+      <FormTextField control={control} name="reason" label={t('clinic.writeOff.reason')} />
+      <ErrorBanner error={writeOff.error} />
+    </Sheet>
+  );
+}

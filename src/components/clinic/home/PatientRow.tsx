@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { PetAvatar } from '@/components/pets/PetAvatar';
+import { ListRow } from '@/components/ui';
+import { useRecord } from '@/sync/hooks';
+
+import { joinDetails } from '../joinDetails';
+
+interface PatientRowProps extends Pick<
+  ComponentProps<typeof ListRow>,
+  'value' | 'valueCaption' | 'trailing' | 'children'
+> {
+  visitId: string;
+  petId: string | null;
+  details: (string | false | null | undefined)[];
+}
+
+export function PatientRow({ visitId, petId, details, ...rowProps }: PatientRowProps): ReactElement | null {
+  const navigation = useNavigation();
+  const pet = useRecord('pet', petId);
+  const customer = useRecord('customer', pet?.customerId);
+  if (!pet) return null;
+
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<PetAvatar pet={pet} />}
+      title={pet.name}
+      subtitle={joinDetails([customer?.name, ...details])}
+      onPress={() => navigation.navigate('Visit', { visitId })}
+    />
+  );
+}

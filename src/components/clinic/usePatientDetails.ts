@@ -1,0 +1,12 @@
+import type { Pet } from '@/api/types';
+import { usePetText } from '@/components/pets/usePetText';
+import { useRecord } from '@/sync/hooks';
+
+import { joinDetails } from './joinDetails';
+
+/** Returns a caption such as "Beagle · male · 4 years · Dewi Lestari". */
+export function usePatientDetails(pet: Pet): string {
+  const { describePet } = usePetText();
+  const customer = useRecord('customer', pet.customerId);
+  return joinDetails([describePet(pet), customer?.name]);
+}

@@ -1,0 +1,2 @@
+export const STEPS = ['anamnesis', 'vitals', 'exam', 'diagnosis', 'treatment'] as const;
+export type Step = (typeof STEPS)[number];
