@@ -98,7 +98,7 @@ describe('fee rules', () => {
       where: { businessId: business.id },
       order: [['createdAt', 'DESC']],
     });
-    expect(entry?.changes).toEqual([{ field: 'value', before: 20, after: 25 }]);
+    expect(entry?.changes).toEqual([{ field: 'fee', before: { feeType: 'percent', value: 20 }, after: { feeType: 'percent', value: 25 } }]);
   });
 
   it('refuses more than 100 percent', async () => {

@@ -10,8 +10,6 @@ import type { WriteContext } from '../context';
 import { findOwnedRow, loadOwnedRows } from '../scope';
 import { trackChange } from '../sync/changeLog';
 
-const NO_RULE = { feeType: null, value: null };
-
 async function setDoctorFee(
   context: WriteContext,
   doctor: Staff,
@@ -27,8 +25,8 @@ async function setDoctorFee(
   await recordAuditEntry(
     context,
     { type: 'doctorFee', id, name: `${doctor.name} · ${service.name}` },
-    previousFee?.get() ?? NO_RULE,
-    rule ?? NO_RULE,
+    { fee: previousFee && { feeType: previousFee.feeType, value: previousFee.value } },
+    { fee: rule },
   );
 
   if (rule) {

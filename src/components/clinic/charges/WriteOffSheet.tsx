@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useWriteOffCharge } from '@/api/charges';
 import type { Charge } from '@/api/types';
-import { Button, ErrorBanner, FormTextField, Sheet, Text, useZodForm } from '@/components/ui';
+import { OnlineSubmitButton } from '@/components/sync/OnlineSubmitButton';
+import { FormTextField, Sheet, Text, useZodForm } from '@/components/ui';
 import { useFormat } from '@/i18n';
 
 interface WriteOffSheetProps {
@@ -18,7 +19,10 @@ export function WriteOffSheet({ charge, onClose }: WriteOffSheetProps): ReactEle
   const format = useFormat();
   const writeOff = useWriteOffCharge(charge.id);
   const { control, handleSubmit, formState } = useZodForm(writeOffInput, { reason: '' });
-  const submit = handleSubmit((values) => writeOff.mutate(values, { onSuccess: onClose }));
+  const submit = handleSubmit(async (values) => {
+ await writeOff.mutateAsync(values);
+ onClose();
+});
 
   return (
     <Sheet
@@ -27,17 +31,15 @@ export function WriteOffSheet({ charge, onClose }: WriteOffSheetProps): ReactEle
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
-        <Button
+        <OnlineSubmitButton
           variant="danger"
           label={t('clinic.writeOff.confirm', { amount: format.money(getChargeAmount(charge)) })}
-          loading={writeOff.isPending}
           onPress={submit}
         />
       }
     >
       <Text tone="muted">{t(`clinic.writeOff.consequences.${charge.kind}`)}</Text>
       <FormTextField control={control} name="reason" label={t('clinic.writeOff.reason')} />
-      <ErrorBanner error={writeOff.error} />
     </Sheet>
   );
 }

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useSetDoctorFees } from '@/api/charges';
 import type { DoctorFee, Item } from '@/api/types';
+import { OnlineSubmitButton } from '@/components/sync/OnlineSubmitButton';
 import {
   Banner,
   Button,
-  ErrorBanner,
   FormAmountField,
   FormDecimalField,
   SegmentedControl,
@@ -46,12 +46,10 @@ export function FeeSheet({ doctorId, title, services, fees, onClose }: FeeSheetP
   });
   const [feeType, value] = useWatch({ control, name: ['feeType', 'value'] });
 
-  function saveRule(rule: FeeRuleInput | null): void {
-    const onSuccess = (): void => {
-      toast.show(t('common.saved'));
-      onClose();
-    };
-    setFees.mutate({ serviceIds: services.map(({ id }) => id), rule }, { onSuccess });
+  async function saveRule(rule: FeeRuleInput | null): Promise<void> {
+    await setFees.mutateAsync({ serviceIds: services.map(({ id }) => id), rule });
+    toast.show(t('common.saved'));
+    onClose();
   }
 
   const typedRule = feeRuleInput.safeParse({ feeType, value }).data;
@@ -73,7 +71,7 @@ export function FeeSheet({ doctorId, title, services, fees, onClose }: FeeSheetP
       onClose={onClose}
       footer={
         <>
-          <Button label={t('common.save')} loading={setFees.isPending} onPress={handleSubmit(saveRule)} />
+          <OnlineSubmitButton label={t('common.save')} onPress={handleSubmit(saveRule)} />
           {fee && (
             <Button variant="dangerGhost" label={t('clinic.fees.remove')} disabled={setFees.isPending} onPress={() => saveRule(null)} />
           )}
@@ -93,7 +91,6 @@ export function FeeSheet({ doctorId, title, services, fees, onClose }: FeeSheetP
       <Text variant="caption" tone="muted">
         {t('clinic.fees.frozen')}
       </Text>
-      <ErrorBanner error={setFees.error} />
     </Sheet>
   );
 }
