@@ -1,5 +1,7 @@
 import { createContext, useContext, type ComponentType } from 'react';
 
+import type { Billing } from '@/billing/Billing';
+
 export interface SignInShortcutsProps {
   onSignIn: (email: string, password: string) => void;
 }
@@ -8,6 +10,8 @@ export interface SignInShortcutsProps {
 export interface Services {
   apiUrl: string;
   fetch: typeof fetch;
+  /** Without it the app has no subscription screen and locks nothing. */
+  billing?: Billing;
   /** Drawn below the sign-in form. */
   SignInShortcuts?: ComponentType<SignInShortcutsProps>;
 }

@@ -4,6 +4,7 @@ import type {
   BusinessChanges,
   BusinessInput,
 } from '../domain/accountInputs';
+import { sendDownload } from '../http/download';
 import type { ControllerRequest } from '../http/route';
 import type { CreateBusinessResponse } from '../schemas/accountSchemas';
 import type { AuditPage, AuditQuery } from '../schemas/auditSchemas';
@@ -11,6 +12,7 @@ import type { IdParams, IdResponse } from '../schemas/commonSchemas';
 import * as auditLog from '../services/audit/auditLog';
 import * as branchService from '../services/business/branchService';
 import * as businessCreation from '../services/business/createBusiness';
+import { exportBusiness } from '../services/business/exportBusiness';
 import * as settingsService from '../services/business/settingsService';
 import type { UserContext } from '../services/context';
 import { runReadTransaction, runWriteTransaction } from '../services/transactions';
@@ -56,5 +58,11 @@ export function listAuditEntries({
 }: ControllerRequest<{ query: AuditQuery }>): Promise<AuditPage> {
   return runReadTransaction(context, (readContext) =>
     auditLog.listAuditEntries(readContext, query),
+  );
+}
+
+export function downloadBusiness({ context, response }: ControllerRequest): Promise<void> {
+  return runReadTransaction(context, (readContext) =>
+    sendDownload(response, 'pawtally-all-data.zip', exportBusiness(readContext)),
   );
 }

@@ -55,4 +55,12 @@ export const businessRoutes = [
     response: auditPage,
     controller: businessController.listAuditEntries,
   }),
+  defineRoute({
+    method: 'get',
+    path: '/business/export',
+    summary: "Download all of the business's records and photos",
+    access: 'manageBusiness',
+    responseFileType: 'application/zip',
+    controller: businessController.downloadBusiness,
+  }),
 ];

@@ -1,3 +1,75 @@
-export const messages = {};
+export const messages = {
+  memberTitle: 'Staff member',
+  you: 'You',
+  role: 'Role',
+  branches: 'Branches',
+  access: 'Access',
+  fees: 'Doctor fees',
+  feesHint: 'What they earn for each service',
+  slots: 'Doctor slots',
+  slotsHint: 'When they can be booked',
+  practising: 'Also practises as a doctor',
+  practisingHint: 'Gets slots, visits and fees.',
+  deactivate: 'Deactivate',
+  reactivate: 'Reactivate',
+  deactivatedMessage: "Deactivated. They can't use the app.",
+  sections: {
+    invited: 'Invited',
+    active: 'Team',
+    deactivated: 'Deactivated',
+  },
+  empty: {
+    title: "It's just you so far",
+    message: 'Invite cashiers, doctors and groomers. Each sees only their own work.',
+    action: 'Invite someone',
+  },
+  roleDescriptions: {
+    owner: 'Everything, in every branch.',
+    cashier: 'Sells, takes bookings and registers customers.',
+    doctor: 'Examines pets, prescribes and manages inpatients.',
+    groomer: 'Sees their bookings and checks hotel guests in and out.',
+    inventory: 'Keeps products, drugs and stock.',
+  },
+  switches: {
+    giveDiscounts: 'Give discounts',
+    recordExpenses: 'Record drawer expenses',
+    viewSalesReports: 'See sales and cash reports',
+    exportMarketing: 'Export marketing contacts',
+  },
+  switchHints: {
+    giveDiscounts: 'On a line or a whole sale.',
+    recordExpenses: 'Also other income and bank deposits.',
+    viewSalesReports: 'Without costs or doctor names.',
+    exportMarketing: "Downloads customers' phones and e-mails.",
+  },
+  invite: {
+    title: 'Invite staff',
+    emailHint: 'They get a code that works once, for 7 days.',
+    send: 'Send invite',
+    sent: 'Invite sent to {{email}}',
+    sendFailed: "The e-mail to {{email}} didn't go out. Try Resend.",
+    notSent: 'E-mail not sent',
+    expired: 'Expired',
+    validUntil: 'Valid until {{date}}',
+    resend: 'Resend',
+    revoke: 'Revoke',
+    revokeTitle: 'Revoke this invite?',
+    revokeMessage: 'The code sent to {{email}} will stop working.',
+    revokeAction: 'Revoke invite',
+  },
+  deactivation: {
+    title: 'Deactivate {{name}}?',
+    message:
+      'They lose access at once, on every device. Their sales and records stay, and you can reactivate them later.',
+    bookings: 'These bookings stay assigned to them until you move them.',
+    confirm: 'Deactivate now',
+  },
+};
 
-export const errors = {};
+export const errors = {
+  already_staff: 'This person is already on your team.',
+  already_in_business: 'This account already belongs to a business.',
+  invite_not_pending: 'This invite was already accepted or revoked.',
+  branch_required: 'Choose at least one branch.',
+  last_owner: 'The business needs an Owner. Make someone else an Owner first.',
+};

@@ -1,7 +1,11 @@
+import { AccountScreen } from '@/screens/settings/AccountScreen';
+
 import type { ScreenDefinition } from '../types';
 
 export type AccountParamList = {
   Account: undefined;
 };
 
-export const accountScreens: ScreenDefinition[] = [];
+export const accountScreens: ScreenDefinition[] = [
+  { name: 'Account', component: AccountScreen, path: 'account' },
+];

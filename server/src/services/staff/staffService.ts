@@ -2,7 +2,7 @@ import { Op } from 'sequelize';
 
 import type { Role } from '../../domain/enums';
 import { ConflictError, ValidationError } from '../../domain/errors';
-import type { StaffChanges } from '../../domain/staffInputs';
+import { hasRequiredBranches, type StaffChanges } from '../../domain/staffInputs';
 import { Staff } from '../../models/Staff';
 import { recordAuditEntry } from '../audit/auditLog';
 import type { ReadContext, WriteContext } from '../context';
@@ -14,7 +14,7 @@ export async function assertValidBranches(
   role: Role,
   branchIds: string[],
 ): Promise<void> {
-  if (role !== 'owner' && branchIds.length === 0) {
+  if (!hasRequiredBranches({ role, branchIds })) {
     throw new ValidationError('branch_required', `branchIds must not be empty for role ${role}`);
   }
   for (const branchId of branchIds) await getBranch(context, branchId);

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageField } from '@/components/settings/LanguageField';
+import { ListCard, ListRow, Screen, SectionHeader } from '@/components/ui';
+import { useServices } from '@/contexts/ServicesContext';
+import { useSession } from '@/contexts/SessionContext';
+import { useFormat } from '@/i18n';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { navigate } = useNavigation();
+  const { business, branches } = useSession();
+  const { billing } = useServices();
+  const taxSummary = t(business.pricesIncludeTax ? 'settings.tax.included' : 'settings.tax.added', {
+    rate: format.quantity(business.taxRate),
+  });
+
+  return (
+    <Screen title={t('navigation.destinations.Settings')} width="form">
+      <SectionHeader title={t('settings.sections.business')} />
+      <ListCard>
+        <ListRow
+          icon="business-outline"
+          title={t('settings.business.title')}
+          subtitle={business.name}
+          onPress={() => navigate('BusinessSettings')}
+        />
+        <ListRow
+          icon="storefront-outline"
+          title={t('settings.branches.title')}
+          subtitle={branches.map(({ name }) => name).join(', ')}
+          onPress={() => navigate('Branches')}
+        />
+        <ListRow
+          icon="calculator-outline"
+          title={t('settings.tax.title')}
+          subtitle={taxSummary}
+          onPress={() => navigate('TaxSettings')}
+        />
+        <ListRow
+          icon="wallet-outline"
+          title={t('settings.categories.title')}
+          subtitle={t('settings.categories.summary')}
+          onPress={() => navigate('CashCategories')}
+        />
+        {billing && (
+          <ListRow
+            icon="ribbon-outline"
+            title={t('settings.subscription.title')}
+            subtitle={t('settings.subscription.summary')}
+            onPress={() => navigate('Subscription')}
+          />
+        )}
+      </ListCard>
+
+      <SectionHeader title={t('settings.sections.records')} />
+      <ListCard>
+        <ListRow
+          icon="document-text-outline"
+          title={t('settings.log.title')}
+          subtitle={t('settings.log.summary')}
+          onPress={() => navigate('ChangeLog')}
+        />
+      </ListCard>
+
+      <SectionHeader title={t('settings.sections.device')} />
+      <LanguageField />
+    </Screen>
+  );
+}
