@@ -9,7 +9,7 @@ export interface SaleSteps {
 }
 
 export function getItemTile(page: Page, name: string): Locator {
-  return page.getByRole('button', { name: `${name}, ` });
+  return page.getByRole('button').and(page.locator(`[aria-label^=${JSON.stringify(`${name}, `)}]`));
 }
 
 /** Ends on the cart. */

@@ -10,20 +10,19 @@ import {
   getStock,
   receiveStock,
 } from '../support/catalogFixtures';
-import { buildSalePayload, completeSale, getSaleRow, listLineRows } from '../support/saleFixtures';
+import {
+  buildSalePayload,
+  completeSale,
+  createTestShop,
+  getSaleRow,
+  listLineRows,
+} from '../support/saleFixtures';
 import { addBranch, createTestBusiness } from '../support/testBusiness';
 import { buildMutation, expectSuccess } from '../support/testClient';
 import { setTime } from '../support/testServer';
 
-async function setUpShop(settings = {}, productFields = {}) {
-  const business = await createTestBusiness(settings);
-  const itemId = await createProduct(business, productFields);
-  await receiveStock(business, { itemId, qty: 5 });
-  return { business, itemId };
-}
-
 it('stores a sale with its figures and takes its stock', async () => {
-  const { business, itemId } = await setUpShop();
+  const { business, itemId } = await createTestShop();
 
   const sale = await completeSale(business, { lines: [{ itemId, qty: 2, discount: 10_000 }] });
 
@@ -42,7 +41,7 @@ it('stores a sale with its figures and takes its stock', async () => {
 });
 
 it('stores the rounding outside tax and net sales', async () => {
-  const { business, itemId } = await setUpShop({ roundingIncrement: 500 });
+  const { business, itemId } = await createTestShop({ roundingIncrement: 500 });
 
   const sale = await completeSale(business, { lines: [{ itemId, qty: 2, discount: 10_000 }] });
 
@@ -50,7 +49,7 @@ it('stores the rounding outside tax and net sales', async () => {
 });
 
 it('rounds the tax of each sale by itself', async () => {
-  const { business, itemId } = await setUpShop({}, { price: 4_550 });
+  const { business, itemId } = await createTestShop({}, { price: 4_550 });
 
   for (let index = 0; index < 3; index += 1) await completeSale(business, { lines: [{ itemId }] });
 
@@ -60,7 +59,7 @@ it('rounds the tax of each sale by itself', async () => {
 });
 
 it('does not count change as takings', async () => {
-  const { business, itemId } = await setUpShop();
+  const { business, itemId } = await createTestShop();
 
   const sale = await completeSale(business, {
     lines: [{ itemId, qty: 2, discount: 10_000 }],
@@ -79,7 +78,7 @@ it('does not count change as takings', async () => {
 });
 
 it('stores each line once when a payment is split', async () => {
-  const { business, itemId } = await setUpShop({ taxRate: 0 }, { price: 50_000 });
+  const { business, itemId } = await createTestShop({ taxRate: 0 }, { price: 50_000 });
   const toyId = await createProduct(business, { name: 'Rope Toy', price: 30_000 });
 
   const sale = await completeSale(business, {
@@ -94,7 +93,7 @@ it('stores each line once when a payment is split', async () => {
 });
 
 it('costs a line by its quantity, whatever its discount', async () => {
-  const { business, itemId } = await setUpShop({}, { price: 50_000, cost: 30_000 });
+  const { business, itemId } = await createTestShop({}, { price: 50_000, cost: 30_000 });
 
   const sale = await completeSale(business, { lines: [{ itemId, qty: 3, discount: 15_000 }] });
 
@@ -102,7 +101,7 @@ it('costs a line by its quantity, whatever its discount', async () => {
 });
 
 it('keeps the name and cost of a line when its item is edited', async () => {
-  const { business, itemId } = await setUpShop();
+  const { business, itemId } = await createTestShop();
   const sale = await completeSale(business, { lines: [{ itemId, qty: 2 }] });
 
   await expectSuccess(business.owner.patch(`/items/${itemId}`, { name: 'Tuna', cost: 75_000 }));
@@ -125,7 +124,7 @@ it("takes a compound's ingredients from stock", async () => {
 });
 
 it("dates a late sale by the branch's calendar when it happened", async () => {
-  const { business, itemId } = await setUpShop();
+  const { business, itemId } = await createTestShop();
   const branchId = await addBranch(business, { timeZone: 'Asia/Makassar' });
   setTime('2026-04-03T03:00:00Z');
 
@@ -141,7 +140,7 @@ it("dates a late sale by the branch's calendar when it happened", async () => {
 });
 
 it('records a queued sale once however often it is pushed', async () => {
-  const { business, itemId } = await setUpShop();
+  const { business, itemId } = await createTestShop();
   const payload = await buildSalePayload(business, { lines: [{ itemId, qty: 2 }] });
   const push = () => expectSuccess(business.owner.pushAll([mutation]));
   const mutation = buildMutation('sale.complete', payload, { offlineCreated: true });
@@ -154,7 +153,7 @@ it('records a queued sale once however often it is pushed', async () => {
 });
 
 it('records a sale once when another mutation carries its id', async () => {
-  const { business, itemId } = await setUpShop();
+  const { business, itemId } = await createTestShop();
   const payload = await buildSalePayload(business, { lines: [{ itemId, qty: 2 }] });
 
   await expectSuccess(business.owner.push('sale.complete', payload));
@@ -164,7 +163,7 @@ it('records a sale once when another mutation carries its id', async () => {
 });
 
 it('puts a sale and its payments in its shift', async () => {
-  const { business, itemId } = await setUpShop();
+  const { business, itemId } = await createTestShop();
   const shiftId = await openShift(business.owner, business.branchId);
 
   const sale = await completeSale(business, { shiftId, lines: [{ itemId }] });
@@ -174,7 +173,7 @@ it('puts a sale and its payments in its shift', async () => {
 });
 
 it('records a sale whose shift is unknown', async () => {
-  const { business, itemId } = await setUpShop();
+  const { business, itemId } = await createTestShop();
 
   const sale = await completeSale(business, { shiftId: randomUUID(), lines: [{ itemId }] });
 
@@ -182,7 +181,7 @@ it('records a sale whose shift is unknown', async () => {
 });
 
 it('needs no payment for a total of zero', async () => {
-  const { business, itemId } = await setUpShop();
+  const { business, itemId } = await createTestShop();
 
   const sale = await completeSale(business, {
     lines: [{ itemId, discount: 100_000 }],
@@ -193,7 +192,7 @@ it('needs no payment for a total of zero', async () => {
 });
 
 it('sends a sale to devices without its cost', async () => {
-  const { business, itemId } = await setUpShop();
+  const { business, itemId } = await createTestShop();
   const sale = await completeSale(business, { lines: [{ itemId }] });
 
   const record = await business.owner.pullRecord('sale', sale.id);

@@ -5,7 +5,8 @@ import { Business } from '../../src/models/Business';
 import { Item } from '../../src/models/Item';
 import { Sale } from '../../src/models/Sale';
 import { SaleLine } from '../../src/models/SaleLine';
-import type { TestBusiness } from './testBusiness';
+import { createProduct, receiveStock } from './catalogFixtures';
+import { createTestBusiness, type TestBusiness } from './testBusiness';
 import { expectSuccess, type StaffClient } from './testClient';
 
 type Fields = Record<string, unknown>;
@@ -14,6 +15,14 @@ type Fields = Record<string, unknown>;
 export type SaleFields = Fields & { lines: (Fields & { itemId: string })[] };
 
 let saleCounter = 0;
+
+/** A business with a stock of 5 of one product, priced 100,000 and costing 60,000. */
+export async function createTestShop(settings: object = {}, productFields: object = {}) {
+  const business = await createTestBusiness(settings);
+  const itemId = await createProduct(business, productFields);
+  await receiveStock(business, { itemId, qty: 5 });
+  return { business, itemId };
+}
 
 /** By default: one of each item at its catalog price, paid exactly in cash. */
 export async function buildSalePayload(business: TestBusiness, fields: SaleFields) {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Charge } from '@/api/types';
 import type { Bill } from '@/cart/bills';
 import { addCharges } from '@/cart/cart';
 import { holdActiveCart } from '@/cart/heldCarts';
@@ -17,7 +18,7 @@ export function BillList({ onAddedToCart }: { onAddedToCart: () => void }): Reac
   const { t } = useTranslation();
   const toast = useToast();
   const navigation = useNavigation();
-  const { branch } = useSession();
+  const { branch, can } = useSession();
   const { getNow, refresh } = useSyncActions();
   const { cart, updateCart, updateCarts } = useCart();
   const bills = useBills();
@@ -32,6 +33,10 @@ export function BillList({ onAddedToCart }: { onAddedToCart: () => void }): Reac
     onAddedToCart();
   }
 
+  function openCharge(charge: Charge): void {
+    navigation.navigate('ChargeDetail', { chargeId: charge.id });
+  }
+
   return (
     <Screen title={t('pos.bills.title')} subtitle={branch.name} width="form" scroll={false}>
       <VirtualList
@@ -39,7 +44,13 @@ export function BillList({ onAddedToCart }: { onAddedToCart: () => void }): Reac
         items={bills}
         getKey={(bill) => bill.customerId}
         onRefresh={refresh}
-        renderItem={(bill) => <BillCard bill={bill} onAddToCart={() => addBill(bill)} />}
+        renderItem={(bill) => (
+          <BillCard
+            bill={bill}
+            onAddToCart={() => addBill(bill)}
+            onChargePress={can('writeOffCharges') ? openCharge : undefined}
+          />
+        )}
         empty={
           <EmptyState
             icon="checkmark-done-outline"

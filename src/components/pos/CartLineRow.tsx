@@ -5,7 +5,17 @@ import { StyleSheet } from 'react-native';
 
 import { updateLine, type CartLine } from '@/cart/cart';
 import { findUsableCredit, type PricedCartLine } from '@/cart/priceCart';
-import { Banner, Chip, IconButton, Row, Stack, Stepper, Text, Touchable } from '@/components/ui';
+import {
+  Banner,
+  Chip,
+  Icon,
+  IconButton,
+  Row,
+  Stack,
+  Stepper,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { useCart } from '@/contexts/useCart';
 import { useFormat } from '@/i18n';
 import { useRecord, useRecordsBy } from '@/sync/hooks';
@@ -28,7 +38,7 @@ function useLineCaption({ line, charge, price, discount }: PricedCartLine): stri
   return [
     pet?.name,
     charge?.kind === 'room' && format.date(charge.businessDate, 'dayMonth'),
-    !line.packageCreditId && priceText,
+    line.packageCreditId ? t('pos.receipt.packageCredit') : priceText,
     discount > 0 && format.amount(-discount),
     doctor && t('pos.line.byDoctor', { name: doctor.name }),
   ]
@@ -60,11 +70,12 @@ export function CartLineRow({ pricedLine, onEdit }: CartLineRowProps): ReactElem
           <Text weight="medium" numberOfLines={2}>
             {name}
           </Text>
-          {caption !== '' && (
-            <Text variant="caption" tone="muted">
+          <Row gap="xs">
+            <Icon name="create-outline" size={13} tone="brand" />
+            <Text flex variant="caption" tone="muted">
               {caption}
             </Text>
-          )}
+          </Row>
         </Touchable>
         <Row wrap justify="flex-end" style={styles.controls}>
           {line.chargeId ? (

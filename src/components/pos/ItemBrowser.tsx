@@ -63,7 +63,7 @@ export function ItemBrowser(): ReactElement {
   const addProductAction = {
     label: t('pos.empty.addProduct'),
     icon: 'add' as const,
-    onPress: () => navigation.navigate('Catalog'),
+    onPress: () => navigation.navigate('ItemForm', { type: 'product' }),
   };
   const noItemsState = (
     <EmptyState

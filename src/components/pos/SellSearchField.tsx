@@ -3,6 +3,7 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
+import { ScanButton } from '@/components/scanner/ScanButton';
 import { SearchField, useToast } from '@/components/ui';
 import { playErrorHaptic } from '@/platform/haptics';
 import { subscribeToKeyboardScans } from '@/platform/keyboardScanner';
@@ -61,6 +62,7 @@ export function SellSearchField({
       value={query}
       onChange={onQueryChange}
       onSubmit={handleSubmit}
+      action={<ScanButton onScan={handleScan} />}
     />
   );
 }

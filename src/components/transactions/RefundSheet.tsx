@@ -12,8 +12,8 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import { useRefundSale, type SaleWithReversals } from '@/api/sales';
+import { OnlineSubmitButton } from '@/components/sync/OnlineSubmitButton';
 import {
-  Button,
   FormSwitchField,
   FormTextField,
   KeyValueRow,
@@ -81,7 +81,7 @@ export function RefundSheet({ sale, onClose }: RefundSheetProps): ReactElement {
           value={format.amount(-payment.amount)}
         />
       ))}
-      <Button
+      <OnlineSubmitButton
         variant="danger"
         label={t('transactions.refund.confirm', { amount: format.money(-total) })}
         disabled={!isValid}

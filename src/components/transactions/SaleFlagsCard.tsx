@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useReviewSale } from '@/api/sales';
 import type { Sale } from '@/api/types';
-import { Button, Card, Icon, Row, Text } from '@/components/ui';
+import { OnlineSubmitButton } from '@/components/sync/OnlineSubmitButton';
+import { Card, Icon, Row, Text } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
-import { useIsOnline } from '@/sync/hooks';
 
 export function SaleFlagsCard({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { can } = useSession();
-  const isOnline = useIsOnline();
   const review = useReviewSale(sale.id);
   const { reviewedAt } = sale;
 
@@ -35,12 +34,11 @@ export function SaleFlagsCard({ sale }: { sale: Sale }): ReactElement {
         </Text>
       ))}
       {!reviewedAt && can('reverseSales') && (
-        <Button
+        <OnlineSubmitButton
           size="small"
           variant="secondary"
           icon="checkmark"
           label={t('transactions.review.action')}
-          disabled={!isOnline}
           onPress={() => review.mutateAsync()}
         />
       )}

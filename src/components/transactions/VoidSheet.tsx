@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useVoidSale } from '@/api/sales';
 import type { Sale } from '@/api/types';
-import { Button, FormTextField, Sheet, Text, useToast, useZodForm } from '@/components/ui';
+import { OnlineSubmitButton } from '@/components/sync/OnlineSubmitButton';
+import { FormTextField, Sheet, Text, useToast, useZodForm } from '@/components/ui';
 import { useFormat } from '@/i18n';
 
 import { DrawerField } from './DrawerField';
@@ -32,7 +33,11 @@ export function VoidSheet({ sale, onClose }: { sale: Sale; onClose: () => void }
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
-        <Button variant="danger" label={t('transactions.void.confirm')} onPress={submitForm} />
+        <OnlineSubmitButton
+          variant="danger"
+          label={t('transactions.void.confirm')}
+          onPress={submitForm}
+        />
       }
     >
       <Text tone="muted">
