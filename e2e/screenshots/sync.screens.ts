@@ -22,6 +22,13 @@ async function copyQueueToBrowser(page: Page, { queue }: SyncClient): Promise<vo
   }, entries);
 }
 
+/** The server rejects a wrong total even from an Owner. */
+function changeQueuedTotals({ queue }: SyncClient, total: number): Promise<void> {
+  return queue.update(
+    queue.list().map((sale) => ({ ...sale, payload: { ...sale.payload, total } })),
+  );
+}
+
 test('sync status and rejected writes', async ({ page }) => {
   const business = await createBusiness({ taxRate: 0 });
   const item = { itemId: await createItem(business), branchId: business.branchId };
@@ -34,12 +41,10 @@ test('sync status and rejected writes', async ({ page }) => {
   await expect(page.getByRole('heading', { level: 2 })).toBeVisible();
   await captureScreen(page, 'sync-rejected-empty');
 
-  await client.writer.addSale(
-    { ...createSale(100_000, { ...item, qty: 2 }), total: 180_000 },
-    SAVED_OFFLINE,
-  );
+  await client.writer.addSale(createSale(100_000, { ...item, qty: 2 }), SAVED_OFFLINE);
+  await changeQueuedTotals(client, 180_000);
   await client.push();
-  await expect(page.getByText('Salmon cat food')).toBeVisible();
+  await expect(page.getByText('2 × Salmon cat food')).toBeVisible();
   await captureScreen(page, 'sync-rejected');
 
   await client.writer.addMutation('customer.create', createCustomer('Dewi Lestari'), SAVED_OFFLINE);

@@ -46,12 +46,12 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>): React
       footnote={
         <>
           <Divider />
-          <Stack gap="sm">
+          <Stack gap="none">
             <Text variant="label" tone="muted" align="center">
               {t('account.signIn.newUser')}
             </Text>
             <Button
-              variant="secondary"
+              variant="ghost"
               label={t('account.signIn.register')}
               onPress={() => navigation.navigate('Register')}
             />
