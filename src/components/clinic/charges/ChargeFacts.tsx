@@ -5,17 +5,29 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChargeDetail } from '@/api/charges';
 import { ItemIcon } from '@/components/catalog/ItemIcon';
-import { Card, FittedText, KeyValueRow, ListCard, ListRow, Row, SectionHeader, Stack, Text } from '@/components/ui';
+import {
+  Card,
+  FittedText,
+  KeyValueRow,
+  ListCard,
+  ListRow,
+  Row,
+  SectionHeader,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useRecord, useTable } from '@/sync/hooks';
 
 import { useFeeRuleText } from '../fees/useFeeRuleText';
 import { joinDetails } from '../joinDetails';
 import { ChargeStatusBadge } from './ChargeStatusBadge';
+import { useTaxCaption } from './useTaxCaption';
 
 export function ChargeFacts({ detail }: { detail: ChargeDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const taxCaption = useTaxCaption();
   const navigation = useNavigation();
   const getRuleText = useFeeRuleText();
   const { charge, reversalReason, sales, feeEntries } = detail;
@@ -38,24 +50,40 @@ export function ChargeFacts({ detail }: { detail: ChargeDetail }): ReactElement 
           <Stack flex gap="none">
             <Text variant="card">{charge.name}</Text>
             <Text variant="caption" tone="muted">
-              {`${format.quantity(charge.qty)} × ${format.money(charge.price)} · ${t('clinic.charges.beforeTax')}`}
+              {joinDetails([
+                `${format.quantity(charge.qty)} × ${format.money(charge.price)}`,
+                taxCaption,
+              ])}
             </Text>
           </Stack>
         </Row>
         <Row>
-          <FittedText flex variant="display">{format.money(getChargeAmount(charge))}</FittedText>
+          <FittedText flex variant="display">
+            {format.money(getChargeAmount(charge))}
+          </FittedText>
           <ChargeStatusBadge charge={charge} />
         </Row>
       </Card>
       <ListCard>
-        {facts.map(({ label, value }) => value && <KeyValueRow key={label} label={label} value={value} />)}
+        {facts.map(
+          ({ label, value }) => value && <KeyValueRow key={label} label={label} value={value} />,
+        )}
       </ListCard>
       <ListCard>
         {visitId && (
-          <ListRow icon="medkit-outline" tone="clinic" title={t('clinic.visit.title')} onPress={() => navigation.navigate('Visit', { visitId })} />
+          <ListRow
+            icon="medkit-outline"
+            tone="clinic"
+            title={t('clinic.visit.title')}
+            onPress={() => navigation.navigate('Visit', { visitId })}
+          />
         )}
         {bookingId && (
-          <ListRow icon="calendar-outline" title={t('clinic.charges.booking')} onPress={() => navigation.navigate('BookingDetail', { bookingId })} />
+          <ListRow
+            icon="calendar-outline"
+            title={t('clinic.charges.booking')}
+            onPress={() => navigation.navigate('BookingDetail', { bookingId })}
+          />
         )}
         {sales.map((sale) => (
           <ListRow

@@ -7,10 +7,12 @@ import { KeyValueRow, ListCard, SectionHeader, Stack } from '@/components/ui';
 import { useFormat } from '@/i18n';
 
 import { ChargeRow } from './ChargeRow';
+import { useTaxCaption } from './useTaxCaption';
 
 export function VisitBill({ charges }: { charges: readonly Charge[] }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const taxCaption = useTaxCaption();
   if (charges.length === 0) return null;
 
   const unpaidCharges = charges.filter(isAwaitingPayment);
@@ -18,7 +20,7 @@ export function VisitBill({ charges }: { charges: readonly Charge[] }): ReactEle
 
   return (
     <Stack>
-      <SectionHeader title={t('clinic.charges.section')} caption={t('clinic.charges.beforeTax')} />
+      <SectionHeader title={t('clinic.charges.section')} caption={taxCaption} />
       <ListCard>
         {charges.map((charge) => (
           <ChargeRow key={charge.id} charge={charge} />

@@ -16,7 +16,12 @@ interface PatientRowProps extends Pick<
   details: (string | false | null | undefined)[];
 }
 
-export function PatientRow({ visitId, petId, details, ...rowProps }: PatientRowProps): ReactElement | null {
+export function PatientRow({
+  visitId,
+  petId,
+  details,
+  ...rowProps
+}: PatientRowProps): ReactElement | null {
   const navigation = useNavigation();
   const pet = useRecord('pet', petId);
   const customer = useRecord('customer', pet?.customerId);
@@ -27,7 +32,7 @@ export function PatientRow({ visitId, petId, details, ...rowProps }: PatientRowP
       {...rowProps}
       leading={<PetAvatar pet={pet} />}
       title={pet.name}
-      subtitle={joinDetails([customer?.name, ...details])}
+      subtitle={[customer?.name, joinDetails(details)].filter(Boolean).join('\n')}
       onPress={() => navigation.navigate('Visit', { visitId })}
     />
   );

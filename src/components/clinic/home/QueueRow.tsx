@@ -33,8 +33,10 @@ export function QueueRow({ visit }: { visit: Visit }): ReactElement {
     <PatientRow
       visitId={visit.id}
       petId={visit.petId}
-      details={[service?.name, doctor?.name, isPending && t('common.savedHere')]}
-      trailing={<Badge icon="time-outline" label={duration} tone={isLongWait ? 'warning' : 'neutral'} />}
+      details={[doctor?.name ?? service?.name, isPending && t('common.savedHere')]}
+      trailing={
+        <Badge icon="time-outline" label={duration} tone={isLongWait ? 'warning' : 'neutral'} />
+      }
     />
   );
 }

@@ -20,7 +20,7 @@ import {
 } from '@/components/ui';
 import { useNow, useSyncActions } from '@/sync/hooks';
 
-import { useBranchTimeZone } from '../useBranchToday';
+import { useBranchTimeZone } from '../branchTime';
 import { useRoomChoices } from './useRoomChoices';
 
 function createAdmissionSchema(wallClockNow: string, earliestDate: string) {
@@ -75,11 +75,26 @@ export function AdmitSheet({ visit, pet, onClose }: AdmitSheetProps): ReactEleme
       footer={<Button label={t('clinic.stay.admit')} onPress={admit} />}
     >
       {choices.every((candidate) => candidate.disabled) && (
-        <Banner tone="warning" message={choices.length === 0 ? t('clinic.stay.noRooms') : t('clinic.stay.allFull')} />
+        <Banner
+          tone="warning"
+          message={choices.length === 0 ? t('clinic.stay.noRooms') : t('clinic.stay.allFull')}
+        />
       )}
-      <FormSelectField control={control} name="roomId" label={t('clinic.stay.room')} options={choices} hint={choice?.description} />
+      <FormSelectField
+        control={control}
+        name="roomId"
+        label={t('clinic.stay.room')}
+        options={choices}
+        hint={choice?.description}
+      />
       <Grid columns={2}>
-        <FormDateField control={control} name="date" label={t('clinic.stay.admissionDate')} min={earliestDate} max={today} />
+        <FormDateField
+          control={control}
+          name="date"
+          label={t('clinic.stay.admissionDate')}
+          min={earliestDate}
+          max={today}
+        />
         <FormTimeField control={control} name="time" label={t('clinic.stay.admissionTime')} />
       </Grid>
       <Text variant="caption" tone="muted">

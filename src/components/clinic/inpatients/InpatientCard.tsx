@@ -18,6 +18,7 @@ export function InpatientCard({ visit }: { visit: Visit }): ReactElement | null 
   const format = useFormat();
   const navigation = useNavigation();
   const pet = useRecord('pet', visit.petId);
+  const customer = useRecord('customer', pet?.customerId);
   const room = useRecord('room', visit.roomId);
   const doctor = useRecord('staff', visit.doctorId);
   const { nights, runningTotal, hasNoteToday } = useStaySummary(visit);
@@ -32,15 +33,17 @@ export function InpatientCard({ visit }: { visit: Visit }): ReactElement | null 
       <Row gap="md">
         <PetAvatar pet={pet} size={48} />
         <Stack flex gap="none">
-          <Text variant="card" numberOfLines={1}>{pet.name}</Text>
+          <Text variant="card" numberOfLines={1}>
+            {pet.name}
+          </Text>
           <Text variant="caption" tone="muted" numberOfLines={2}>
-            {joinDetails([room?.name, doctor?.name])}
+            {joinDetails([room?.name, customer?.name])}
           </Text>
         </Stack>
         <Badge tone="clinic" label={t('clinic.stay.dayCount', { count: nights.length })} />
       </Row>
       <Text variant="label" weight="regular" numberOfLines={2} style={{ flexGrow: 1 }}>
-        {visit.diagnosis || t('clinic.visit.noDiagnosis')}
+        {joinDetails([visit.diagnosis || t('clinic.visit.noDiagnosis'), doctor?.name])}
       </Text>
       {pet.alerts !== '' && (
         <Text variant="caption" weight="bold" tone="error" numberOfLines={2}>

@@ -21,6 +21,7 @@ import { useSyncActions } from '@/sync/hooks';
 
 import { ChargeButtons } from '../charges/ChargeButtons';
 import { ChargeRow } from '../charges/ChargeRow';
+import { useTaxCaption } from '../charges/useTaxCaption';
 import { useVisitCharges } from '../charges/useVisitCharges';
 import { ColumnPair } from '../ColumnPair';
 import { PatientCard } from '../PatientCard';
@@ -33,6 +34,7 @@ import { useStaySummary } from './useStaySummary';
 export function InpatientStay({ visit, pet }: { visit: Visit; pet: Pet }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const taxCaption = useTaxCaption();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { can } = useSession();
@@ -57,7 +59,11 @@ export function InpatientStay({ visit, pet }: { visit: Visit; pet: Pet }): React
     <>
       <Stack>
         {!hasNoteToday && (
-          <Banner tone="warning" message={t('clinic.stay.noteMissing')} onPress={() => setIsNoteOpen(true)} />
+          <Banner
+            tone="warning"
+            message={t('clinic.stay.noteMissing')}
+            onPress={() => setIsNoteOpen(true)}
+          />
         )}
         <StayCard
           visit={visit}
@@ -70,10 +76,14 @@ export function InpatientStay({ visit, pet }: { visit: Visit; pet: Pet }): React
 
   const bill = (
     <Stack>
-      <SectionHeader title={t('clinic.charges.section')} caption={t('clinic.charges.beforeTax')} />
+      <SectionHeader title={t('clinic.charges.section')} caption={taxCaption} />
       <ChargeButtons visit={visit} pet={pet} />
       <ListCard>
-        <ListRow title={t('clinic.stay.room')} subtitle={dayCount} value={format.money(roomTotal)} />
+        <ListRow
+          title={t('clinic.stay.room')}
+          subtitle={dayCount}
+          value={format.money(roomTotal)}
+        />
         {charges.map((charge) => (
           <ChargeRow key={charge.id} charge={charge} />
         ))}
@@ -89,14 +99,23 @@ export function InpatientStay({ visit, pet }: { visit: Visit; pet: Pet }): React
       toolbar={<PatientCard pet={pet} />}
       footer={
         <>
-          <KeyValueRow emphasis="strong" label={t('clinic.charges.runningTotal')} value={format.money(runningTotal)} />
+          <KeyValueRow
+            emphasis="strong"
+            label={t('clinic.charges.runningTotal')}
+            value={format.money(runningTotal)}
+          />
           {can('examinePets') && <Button label={t('clinic.stay.discharge')} onPress={discharge} />}
         </>
       }
     >
       <ColumnPair main={care} side={bill} />
       {isNoteOpen && (
-        <NoteSheet kind="progress" petId={pet.id} visitId={visit.id} onClose={() => setIsNoteOpen(false)} />
+        <NoteSheet
+          kind="progress"
+          petId={pet.id}
+          visitId={visit.id}
+          onClose={() => setIsNoteOpen(false)}
+        />
       )}
     </Screen>
   );

@@ -7,7 +7,7 @@ import { useFormat } from '@/i18n';
 import { useRecordsBy } from '@/sync/hooks';
 
 import { joinDetails } from '../joinDetails';
-import { useBranchToday } from '../useBranchToday';
+import { useBranchToday } from '../branchTime';
 
 export interface RoomChoice extends Option<string> {
   room: Room;

@@ -1,7 +1,7 @@
 import type { Visit } from '@/api/types';
 import { useRecordsBy, useTable } from '@/sync/hooks';
 
-import { useBranchToday } from '../useBranchToday';
+import { useBranchToday } from '../branchTime';
 import { summarizeStay, type StaySummary } from './staySummary';
 
 export function useStaySummary(visit: Visit): StaySummary {

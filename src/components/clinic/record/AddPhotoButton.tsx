@@ -42,8 +42,18 @@ function CaptionSheet({ photo, onClose, ...subject }: CaptionSheetProps): ReactE
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={save} />}
     >
-      <Image source={photo.uri} alt={t('clinic.photos.name')} contentFit="contain" style={PREVIEW_STYLE} />
-      <FormTextField control={control} name="caption" label={t('clinic.photos.caption')} placeholder={t('common.optional')} />
+      <Image
+        source={photo.uri}
+        accessibilityLabel={t('clinic.photos.name')}
+        contentFit="contain"
+        style={PREVIEW_STYLE}
+      />
+      <FormTextField
+        control={control}
+        name="caption"
+        label={t('clinic.photos.caption')}
+        placeholder={t('common.optional')}
+      />
     </Sheet>
   );
 }
@@ -64,7 +74,11 @@ export function AddPhotoButton(subject: PhotoSubject): ReactElement {
         aria-label={t('clinic.photos.add')}
         onPress={() => setIsPickerOpen(true)}
       />
-      <PhotoPickerSheet visible={isPickerOpen} onPick={setPhoto} onClose={() => setIsPickerOpen(false)} />
+      <PhotoPickerSheet
+        visible={isPickerOpen}
+        onPick={setPhoto}
+        onClose={() => setIsPickerOpen(false)}
+      />
       {photo && <CaptionSheet {...subject} photo={photo} onClose={() => setPhoto(null)} />}
     </>
   );

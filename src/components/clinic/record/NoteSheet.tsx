@@ -7,7 +7,7 @@ import { v4 as createUuid } from 'uuid';
 import { Button, FormTextField, Sheet, useZodForm } from '@/components/ui';
 import { useRecord, useSyncActions } from '@/sync/hooks';
 
-import { useBranchToday } from '../useBranchToday';
+import { useBranchToday } from '../branchTime';
 
 const noteSchema = clinicMutations['note.add'].payload.pick({ text: true });
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Pet, Visit } from '@/api/types';
-import { Button, KeyValueRow, Row, useConfirm } from '@/components/ui';
+import { Button, IconButton, KeyValueRow, Row, useConfirm } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { playSuccessHaptic } from '@/platform/haptics';
 import { useSyncActions } from '@/sync/hooks';
@@ -16,9 +16,15 @@ interface ConclusionActionsProps {
   visit: Visit;
   pet: Pet;
   editor: VisitEditor;
+  onBack: () => void;
 }
 
-export function ConclusionActions({ visit, pet, editor }: ConclusionActionsProps): ReactElement {
+export function ConclusionActions({
+  visit,
+  pet,
+  editor,
+  onBack,
+}: ConclusionActionsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
@@ -30,7 +36,9 @@ export function ConclusionActions({ visit, pet, editor }: ConclusionActionsProps
     if (!(await editor.save())) return;
     const hasDiagnosis = Boolean(editor.getText('diagnosis')?.trim());
     const isConfirmed = await confirm({
-      title: hasDiagnosis ? t('clinic.visit.finishTitle') : t('clinic.visit.finishUndiagnosedTitle'),
+      title: hasDiagnosis
+        ? t('clinic.visit.finishTitle')
+        : t('clinic.visit.finishUndiagnosedTitle'),
       message: t('clinic.visit.finishMessage'),
       confirmLabel: t('clinic.visit.finish'),
     });
@@ -41,9 +49,18 @@ export function ConclusionActions({ visit, pet, editor }: ConclusionActionsProps
 
   return (
     <>
-      <KeyValueRow emphasis="strong" label={t('clinic.charges.runningTotal')} value={format.money(sumCharges(charges))} />
+      <KeyValueRow
+        emphasis="strong"
+        label={t('clinic.charges.runningTotal')}
+        value={format.money(sumCharges(charges))}
+      />
       <Row>
-        <Button variant="secondary" label={t('clinic.stay.admit')} onPress={async () => setIsAdmitOpen(await editor.save())} />
+        <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />
+        <Button
+          variant="secondary"
+          label={t('clinic.stay.admit')}
+          onPress={async () => setIsAdmitOpen(await editor.save())}
+        />
         <Button flex label={t('clinic.visit.finish')} onPress={finishVisit} />
       </Row>
       {isAdmitOpen && <AdmitSheet visit={visit} pet={pet} onClose={() => setIsAdmitOpen(false)} />}

@@ -48,12 +48,23 @@ export function Examination({ visit, pet }: { visit: Visit; pet: Pet }): ReactEl
     const previousStep = STEPS[STEPS.indexOf(step) - 1];
     const nextStep = STEPS[STEPS.indexOf(step) + 1];
     if (!nextStep && visit.status === 'open') {
-      return <ConclusionActions visit={visit} pet={pet} editor={editor} />;
+      return (
+        <ConclusionActions
+          visit={visit}
+          pet={pet}
+          editor={editor}
+          onBack={() => goToStep('diagnosis')}
+        />
+      );
     }
     return (
       <Row>
         {previousStep && (
-          <Button variant="secondary" label={t('common.back')} onPress={() => goToStep(previousStep)} />
+          <Button
+            variant="secondary"
+            label={t('common.back')}
+            onPress={() => goToStep(previousStep)}
+          />
         )}
         {nextStep ? (
           <Button
@@ -85,11 +96,15 @@ export function Examination({ visit, pet }: { visit: Visit; pet: Pet }): ReactEl
     >
       <StepHeading step={step} visit={visit} editor={editor} />
       <ErrorBanner error={editor.saveError} onRetry={editor.save} />
-      <HandoverBanner visit={visit} />
       {step === 'anamnesis' && (
         <>
+          <HandoverBanner visit={visit} />
           {bookingNote ? (
-            <Banner icon="calendar-outline" title={t('clinic.visit.bookingNote')} message={bookingNote} />
+            <Banner
+              icon="calendar-outline"
+              title={t('clinic.visit.bookingNote')}
+              message={bookingNote}
+            />
           ) : null}
           <DraftTextField editor={editor} field="anamnesis" />
           {!editor.hasUnsavedChanges && <DismissButton visit={visit} />}
@@ -100,7 +115,9 @@ export function Examination({ visit, pet }: { visit: Visit; pet: Pet }): ReactEl
           visit={visit}
           editor={editor}
           areErrorsForced={areErrorsForced}
-          onValidityChange={(sign, isRefused) => setRefusedSigns({ ...refusedSigns, [sign]: isRefused })}
+          onValidityChange={(sign, isRefused) =>
+            setRefusedSigns({ ...refusedSigns, [sign]: isRefused })
+          }
         />
       )}
       {step === 'exam' && <ExamStep editor={editor} />}
