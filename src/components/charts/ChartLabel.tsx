@@ -9,6 +9,8 @@ interface ChartLabelProps {
   y: number;
   anchor?: 'start' | 'middle' | 'end';
   strong?: boolean;
+  /** Shrinks the text by this factor. */
+  scale?: number;
   children: string;
 }
 
@@ -17,6 +19,7 @@ export function ChartLabel({
   y,
   anchor = 'middle',
   strong,
+  scale = 1,
   children,
 }: ChartLabelProps): ReactElement {
   return (
@@ -25,7 +28,7 @@ export function ChartLabel({
       y={y}
       textAnchor={anchor}
       fontFamily={strong ? fonts.medium : fonts.regular}
-      fontSize={typography.badge.fontSize}
+      fontSize={typography.badge.fontSize * scale}
       fill={strong ? colors.text : colors.textMuted}
     >
       {children}

@@ -6,7 +6,7 @@ import { Stack } from '@/components/ui';
 import { colors, spacing, tones } from '@/theme';
 
 import { ChartLabel } from './ChartLabel';
-import { findCellIndex, getBarExtent } from './chartLayout';
+import { estimateLabelWidth, findCellIndex, getBarExtent } from './chartLayout';
 import { ChartReadout } from './ChartReadout';
 import { ChartSurface } from './ChartSurface';
 import { stackWaterfallSteps, type WaterfallBar, type WaterfallStep } from './waterfallSteps';
@@ -51,6 +51,8 @@ export function WaterfallChart({
   function renderBars(chartWidth: number): ReactElement {
     const step = chartWidth / bars.length;
     const width = Math.min(step * BAR_SHARE, MAX_BAR_WIDTH);
+    const labels = bars.flatMap((bar) => [bar.label, formatBarValue(bar.value)]);
+    const scale = Math.min(1, step / estimateLabelWidth(labels));
     return (
       <>
         <Line x1={0} x2={chartWidth} y1={getY(0)} y2={getY(0)} stroke={colors.border} />
@@ -77,10 +79,10 @@ export function WaterfallChart({
                 fill={getBarColor(bar, index)}
                 opacity={isSelected ? 1 : UNSELECTED_OPACITY}
               />
-              <ChartLabel strong x={x} y={extent.y - spacing.xs}>
+              <ChartLabel strong scale={scale} x={x} y={extent.y - spacing.xs}>
                 {formatBarValue(bar.value)}
               </ChartLabel>
-              <ChartLabel strong={isSelected} x={x} y={height - spacing.xs}>
+              <ChartLabel strong={isSelected} scale={scale} x={x} y={height - spacing.xs}>
                 {bar.label}
               </ChartLabel>
             </G>

@@ -17,6 +17,8 @@ export interface DataColumn<Row> {
   renderCell: (row: Row) => string | ReactElement;
   /** Makes the column sortable. */
   getSortValue?: (row: Row) => SortValue;
+  /** Makes the column sortable under `remoteSort`. */
+  sortable?: boolean;
   /** Aligns right and sorts descending first. */
   numeric?: boolean;
   flex?: number;
@@ -25,7 +27,7 @@ export interface DataColumn<Row> {
   total?: string;
 }
 
-interface Sort {
+export interface TableSort {
   key: string;
   direction: SortDirection;
 }
@@ -35,7 +37,9 @@ interface DataTableProps<Row> {
   columns: readonly DataColumn<Row>[];
   rows: readonly Row[];
   getKey: (row: Row) => string;
-  initialSort?: Sort;
+  initialSort?: TableSort;
+  /** For rows that the server sorts and pages: they are drawn as given, in this order. */
+  remoteSort?: { value: TableSort; onChange: (sort: TableSort) => void };
   onRowPress?: (row: Row) => void;
 }
 
@@ -64,11 +68,15 @@ export function DataTable<Row>({
   rows,
   getKey,
   initialSort,
+  remoteSort,
   onRowPress,
 }: DataTableProps<Row>): ReactElement {
   const { t } = useTranslation();
-  const [sort, setSort] = useState(initialSort);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [localSort, setLocalSort] = useState(initialSort);
+  const [pagedCount, setPagedCount] = useState(PAGE_SIZE);
+  const sort = remoteSort?.value ?? localSort;
+  const setSort = remoteSort?.onChange ?? setLocalSort;
+  const visibleCount = remoteSort ? rows.length : pagedCount;
 
   const getSortValue = columns.find((column) => column.key === sort?.key)?.getSortValue;
   const sortedRows = useMemo(
@@ -96,7 +104,7 @@ export function DataTable<Row>({
     );
     return (
       <View key={column.key} role="columnheader" aria-sort={direction} style={getCellStyle(column)}>
-        {column.getSortValue ? (
+        {column.getSortValue || column.sortable ? (
           <Touchable onPress={() => toggleSort(column)} style={styles.sortButton}>
             {title}
             {direction && (
@@ -158,7 +166,7 @@ export function DataTable<Row>({
         <Button
           variant="ghost"
           label={t('common.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          onPress={() => setPagedCount(pagedCount + PAGE_SIZE)}
         />
       )}
     </Card>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,6 +32,7 @@ interface ScreenProps {
   background?: 'background' | 'surface';
   gap?: Spacing;
   onRefresh?: () => unknown;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -49,6 +50,7 @@ export function Screen({
   background = 'background',
   gap = 'md',
   onRefresh,
+  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -88,6 +90,7 @@ export function Screen({
       </Stack>
       {scroll ? (
         <ScrollView
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"

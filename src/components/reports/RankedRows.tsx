@@ -1,0 +1,81 @@
+import { calculatePercent } from '@domain/reports/ratios';
+import type { ReactElement } from 'react';
+
+import type { ReportRow } from '@/api/reports';
+import { ListCard } from '@/components/ui';
+import type { BreakdownDefinition, Wording } from '@/reports/definition';
+import { FIGURES, formatFigure, type FigureName, type FigureValues } from '@/reports/figures';
+import { getRowLabel } from '@/reports/rowLabels';
+
+import { RankedRow } from './RankedRow';
+import { RowChange } from './RowChange';
+
+export interface RowListProps {
+  breakdown: BreakdownDefinition;
+  rows: readonly ReportRow[];
+  /** The figure that the rows show, or emphasise. */
+  figure: FigureName;
+  /** Absent where the rows do not add up to the report. */
+  totals?: FigureValues;
+  wording: Wording;
+  getRowLink: (row: ReportRow) => (() => void) | undefined;
+}
+
+export function RankedRows({
+  breakdown,
+  rows,
+  figure,
+  totals,
+  wording,
+  getRowLink,
+  header,
+}: RowListProps & { header?: ReactElement }): ReactElement {
+  const { t, format } = wording;
+  const { unit, hasRecords } = FIGURES[figure];
+  const largestSize = Math.max(...rows.map((row) => Math.abs(row[figure] ?? 0)));
+  const captionFigures = (breakdown.captionFigures ?? [])
+    .map((captionFigure) => (captionFigure === figure ? breakdown.mainFigure : captionFigure));
+  const hasShares = unit === 'money' && hasRecords && !breakdown.timeField && captionFigures.length < 2;
+  const hasChange = captionFigures.length === 0 && breakdown.comparedFigure === figure;
+
+  function formatShare(value: number): string | undefined {
+    const share = hasShares && value > 0 ? calculatePercent(value, totals?.[figure] ?? 0) : null;
+    return share === null ? undefined : format.percent(share, { maxDecimals: share < 10 ? 1 : 0 });
+  }
+
+  function formatCaption(row: ReportRow): string {
+    const figureTexts = captionFigures
+      .filter((captionFigure) => typeof row[captionFigure] === 'number')
+      .map((captionFigure) => {
+        const value = formatFigure(format, captionFigure, row[captionFigure], { hasSymbol: false });
+        return `${t(`reports.figures.${captionFigure}`)}\u00A0${value}`;
+      });
+    return [breakdown.getDetail?.(row, wording), ...figureTexts].filter(Boolean).join(' · ');
+  }
+
+  function renderRow(row: ReportRow): ReactElement {
+    const value = row[figure] ?? 0;
+    const tone = breakdown.getTone?.(row) ?? (unit === 'signedMoney' ? 'success' : 'brand');
+    return (
+      <RankedRow
+        key={row.key}
+        label={getRowLabel(breakdown, row, wording)}
+        share={formatShare(value)}
+        caption={formatCaption(row)}
+        value={formatFigure(format, figure, row[figure], { hasSymbol: false })}
+        valueTone={value < 0 ? 'error' : 'default'}
+        barValue={Math.abs(value) / largestSize}
+        barTone={value < 0 ? 'error' : tone}
+        change={hasChange ? <RowChange row={row} figure={figure} variant="caption" /> : undefined}
+        onPress={getRowLink(row)}
+      />
+    );
+  }
+
+  return (
+    <ListCard>
+      {header}
+      {rows.map(renderRow)}
+    </ListCard>
+  );
+}
