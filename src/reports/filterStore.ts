@@ -21,7 +21,7 @@ export const DEFAULT_FILTERS: ReportFilters = {
 export const useFilterStore = create<ReportFilters>()(
   persist(() => DEFAULT_FILTERS, {
     name: 'reportFilters',
-    storage: createJSONStorage(() => ({
+    storage: createJSONStorage<ReportFilters>(() => ({
       getItem: (key) => storage.get(key),
       // If this write fails, the filters only return to their defaults at the next start.
       setItem: (key, value) => Promise.allSettled([storage.set(key, value)]),

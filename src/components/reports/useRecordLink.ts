@@ -19,6 +19,8 @@ export function useRecordLink(): (record: LinkedRecord) => (() => void) | undefi
         return can('sell') ? () => navigation.navigate('SaleDetail', { saleId: id }) : undefined;
       case 'movement':
         return () => navigation.navigate('MovementDetail', { movementId: id });
+      case 'charge':
+        return () => navigation.navigate('ChargeDetail', { chargeId: id });
       case 'item':
         return () => navigation.navigate('ItemDetail', { itemId: id });
       case 'rejectedMutation':

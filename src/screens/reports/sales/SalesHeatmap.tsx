@@ -28,6 +28,7 @@ export function SalesHeatmap({ query }: PanelProps<'sales'>): ReactElement {
   const format = useFormat();
   const openRecords = useOpenRecords('sales', query);
   const result = useReportRows('sales', { ...query, groupBy: 'weekdayHour' });
+  const weekdayNames = t('common.shortWeekdays', { returnObjects: true });
 
   function renderHeatmap(page: RowPage): ReactElement {
     const hours = listHours(page);
@@ -35,7 +36,7 @@ export function SalesHeatmap({ query }: PanelProps<'sales'>): ReactElement {
     const cells = WEEKDAYS.flatMap((weekday) =>
       hours.map((hour) => ({
         key: `${weekday}-${hour}`,
-        title: `${t(`common.shortWeekdays.${weekday}`)} ${formatHourRange(Number(hour))}`,
+        title: `${weekdayNames[weekday]} ${formatHourRange(Number(hour))}`,
         value: salesByKey.get(`${weekday}-${hour}`) ?? 0,
       })),
     );
@@ -44,11 +45,13 @@ export function SalesHeatmap({ query }: PanelProps<'sales'>): ReactElement {
         <SectionHeader title={t('reports.sales.heatmap')} />
         <Heatmap
           label={t('reports.sales.heatmap')}
-          rowLabels={WEEKDAYS.map((weekday) => t(`common.shortWeekdays.${weekday}`))}
+          rowLabels={WEEKDAYS.map((weekday) => weekdayNames[weekday])}
           columnLabels={hours}
           cells={cells}
           formatValue={(value) => format.money(value)}
-          onOpenCell={({ key, title }) => openRecords({ groupBy: 'weekdayHour', key, title, figure: 'netSales' })}
+          onOpenCell={({ key, title }) =>
+            openRecords({ groupBy: 'weekdayHour', key, title, figure: 'netSales' })
+          }
         />
       </Card>
     );
