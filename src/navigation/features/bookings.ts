@@ -1,3 +1,10 @@
+import { BookingDetailScreen } from '@/screens/bookings/BookingDetailScreen';
+import { BookingFormScreen } from '@/screens/bookings/BookingFormScreen';
+import { BookingsScreen } from '@/screens/bookings/BookingsScreen';
+import { DoctorSlotsScreen } from '@/screens/bookings/DoctorSlotsScreen';
+import { RoomFormScreen } from '@/screens/bookings/RoomFormScreen';
+import { RoomsScreen } from '@/screens/bookings/RoomsScreen';
+
 import type { ScreenDefinition } from '../types';
 
 export type BookingsParamList = {
@@ -20,4 +27,26 @@ export type BookingsParamList = {
   DoctorSlots: { staffId?: string } | undefined;
 };
 
-export const bookingsScreens: ScreenDefinition[] = [];
+export const bookingsScreens: ScreenDefinition[] = [
+  { name: 'Bookings', component: BookingsScreen, path: 'bookings', permission: 'viewBookings' },
+  {
+    name: 'BookingForm',
+    component: BookingFormScreen,
+    path: 'bookings/edit',
+    permission: 'manageBookings',
+  },
+  {
+    name: 'BookingDetail',
+    component: BookingDetailScreen,
+    path: 'bookings/:bookingId',
+    permission: 'viewBookings',
+  },
+  { name: 'Rooms', component: RoomsScreen, path: 'rooms', permission: 'viewBookings' },
+  { name: 'RoomForm', component: RoomFormScreen, path: 'rooms/edit', permission: 'manageBusiness' },
+  {
+    name: 'DoctorSlots',
+    component: DoctorSlotsScreen,
+    path: 'doctor-slots',
+    permission: 'manageBusiness',
+  },
+];

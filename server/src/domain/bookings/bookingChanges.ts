@@ -26,7 +26,11 @@ export function isEditableBooking(booking: Pick<Booking, 'type' | 'status'>): bo
   return booking.type === 'clinic' ? booking.status === 'booked' : isActiveBooking(booking);
 }
 
-function listFormerRooms(before: Booking, after: Booking, today: string): Booking['formerRooms'] {
+export function listFormerRooms(
+  before: Booking,
+  after: Booking,
+  today: string,
+): Booking['formerRooms'] {
   const { roomId, formerRooms } = before;
   if (!roomId || roomId === after.roomId || !hasArrived(before)) return formerRooms;
 
