@@ -106,7 +106,8 @@ export function useReport<Name extends ReportName>(
 // report's path types them with its own enums, which the server checks; hence the casts.
 
 export function useReportRows(name: ReportName, query: RowQuery): PersistedQueryResult<RowPage> {
-  const path = query.groupBy === 'shifts' ? '/reports/cashflow/shifts' : (`/reports/${name}` as const);
+  const path =
+    query.groupBy === 'shifts' ? '/reports/cashflow/shifts' : (`/reports/${name}` as const);
   return useReportQuery([name, 'rows', query], async (api, signal) => {
     const request = api.GET(path, { params: { query: query as ReportScope }, signal });
     const { rowCount, rows } = await readData<RowPage>(request);
@@ -123,7 +124,9 @@ export function useReportRecords(
     queryKey: ['reports', name, 'records', query],
     queryFn: ({ signal, pageParam: offset }) => {
       const pageQuery = { ...(query as ReportScope), offset, limit: PAGE_SIZE };
-      return readData(api.GET(`/reports/${name}/records`, { params: { query: pageQuery }, signal }));
+      return readData(
+        api.GET(`/reports/${name}/records`, { params: { query: pageQuery }, signal }),
+      );
     },
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) => getNextOffset(page.recordCount, offset),
@@ -183,7 +186,11 @@ export function useDoctorStatement(
     }
 
     const statement = await fetchPage(0);
-    for (let offset = STATEMENT_PAGE_SIZE; offset < statement.entryCount; offset += STATEMENT_PAGE_SIZE) {
+    for (
+      let offset = STATEMENT_PAGE_SIZE;
+      offset < statement.entryCount;
+      offset += STATEMENT_PAGE_SIZE
+    ) {
       statement.entries.push(...(await fetchPage(offset)).entries);
     }
     return statement;
@@ -216,7 +223,11 @@ export function useDoctorPayables(
       const branchPayables = await Promise.all(
         branchIds.map(async (id) => [id, (await fetchStatement(id)).totals.closingPayable]),
       );
-      return { doctorName, total: totals.closingPayable, byBranch: Object.fromEntries(branchPayables) };
+      return {
+        doctorName,
+        total: totals.closingPayable,
+        byBranch: Object.fromEntries(branchPayables),
+      };
     },
   });
 }

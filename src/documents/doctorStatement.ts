@@ -14,18 +14,53 @@ interface StatementHeading {
 
 const STYLES = html`
   <style>
-    @page { margin: 16mm; }
-    body { margin: 0; font: 12px/1.45 sans-serif; color: ${colors.text}; }
-    h1 { margin: 4px 0; font-size: 22px; }
-    p { margin: 0; color: ${colors.textMuted}; }
-    table { width: 100%; margin-top: 20px; border-collapse: collapse; }
-    tr { break-inside: avoid; }
-    th, td { padding: 6px 8px; border-bottom: 1px solid ${colors.border}; text-align: left; overflow-wrap: anywhere; }
-    th { color: ${colors.textMuted}; }
-    .summary { width: 60%; }
-    .level { font-weight: bold; }
-    .amount { text-align: right; }
-    .amount, .date { white-space: nowrap; }
+    @page {
+      margin: 16mm;
+    }
+    body {
+      margin: 0;
+      font: 12px/1.45 sans-serif;
+      color: ${colors.text};
+    }
+    h1 {
+      margin: 4px 0;
+      font-size: 22px;
+    }
+    p {
+      margin: 0;
+      color: ${colors.textMuted};
+    }
+    table {
+      width: 100%;
+      margin-top: 20px;
+      border-collapse: collapse;
+    }
+    tr {
+      break-inside: avoid;
+    }
+    th,
+    td {
+      padding: 6px 8px;
+      border-bottom: 1px solid ${colors.border};
+      text-align: left;
+      overflow-wrap: anywhere;
+    }
+    th {
+      color: ${colors.textMuted};
+    }
+    .summary {
+      width: 60%;
+    }
+    .level {
+      font-weight: bold;
+    }
+    .amount {
+      text-align: right;
+    }
+    .amount,
+    .date {
+      white-space: nowrap;
+    }
   </style>
 `;
 
@@ -69,7 +104,9 @@ export function renderDoctorStatement(
         <p>${businessName}</p>
         <h1>${title}</h1>
         <p>${formatPeriod(format, period)} · ${branchName}</p>
-        <table class="summary">${summaryRows}</table>
+        <table class="summary">
+          ${summaryRows}
+        </table>
         <table>
           <thead>
             <tr>
@@ -81,7 +118,9 @@ export function renderDoctorStatement(
               <th class="amount">${t('common.amount')}</th>
             </tr>
           </thead>
-          <tbody>${entryRows}</tbody>
+          <tbody>
+            ${entryRows}
+          </tbody>
         </table>
       </body>
     </html>`.markup;

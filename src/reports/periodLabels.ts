@@ -25,7 +25,8 @@ export function formatComparisonPeriod(
   { period, comparisonPeriod }: { period: Period; comparisonPeriod: Period },
 ): string {
   const { from, to } = comparisonPeriod;
-  const needsYear = from.slice(5, 7) === period.from.slice(5, 7) && from.slice(0, 4) !== period.from.slice(0, 4);
+  const needsYear =
+    from.slice(5, 7) === period.from.slice(5, 7) && from.slice(0, 4) !== period.from.slice(0, 4);
   if (needsYear) return formatPeriod(format, comparisonPeriod);
   if (isOneWholeMonth(comparisonPeriod)) return format.date(from, 'month');
   if (from === to) return format.date(from, 'dayMonth');
@@ -36,5 +37,7 @@ export function formatComparisonPeriod(
 
 /** Names one bucket of a trend or of a breakdown by time. */
 export function formatBucket(format: DateFormat, bucket: Period, interval: Interval): string {
-  return interval === 'day' ? format.date(bucket.from, 'weekdayDayMonth') : formatPeriod(format, bucket);
+  return interval === 'day'
+    ? format.date(bucket.from, 'weekdayDayMonth')
+    : formatPeriod(format, bucket);
 }

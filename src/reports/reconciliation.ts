@@ -40,7 +40,8 @@ export function describeReconciliation(
           countText: format.quantity(receiptCount),
         })
       : t('reports.reconciliation.recordsMatch');
-  if (status === 'warning') return `${agreement} ${t('reports.reconciliation.toReview', { findings })}`;
+  if (status === 'warning')
+    return `${agreement} ${t('reports.reconciliation.toReview', { findings })}`;
   if (deviceCount === 0) return agreement;
   return `${agreement} ${t('reports.reconciliation.devicesSynced', { count: deviceCount })}`;
 }

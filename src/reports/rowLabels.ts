@@ -70,7 +70,9 @@ export function clipBucket(start: string, interval: Interval, period: Period): P
   return { from: start < period.from ? period.from : start, to: end > period.to ? period.to : end };
 }
 
-export function createTimeLabel(interval: Interval): (row: LabelledRow, wording: Wording) => string {
+export function createTimeLabel(
+  interval: Interval,
+): (row: LabelledRow, wording: Wording) => string {
   return ({ key }, { format, period }) => {
     const bucket = clipBucket(key, interval, period);
     // A weekday alone would not tell the years of a long period apart.

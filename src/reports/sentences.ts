@@ -5,7 +5,12 @@ import { findLargestOutgoing } from './cashGroups';
 import type { Wording } from './definition';
 import { formatComparisonPeriod } from './periodLabels';
 import { getCashClassLabel, getDepartmentLabel } from './rowLabels';
-import { findLargestEffect, findLargestMovement, PROFIT_STATEMENT, STOCK_STATEMENT } from './statements';
+import {
+  findLargestEffect,
+  findLargestMovement,
+  PROFIT_STATEMENT,
+  STOCK_STATEMENT,
+} from './statements';
 
 // Each report's headline has one sentence that names what moved it most.
 

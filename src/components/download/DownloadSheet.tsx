@@ -18,7 +18,8 @@ export function DownloadSheet({ download }: { download: Download }): ReactElemen
 
   const { target, byteCount, error } = progress;
   const size = format.quantity(Math.ceil(byteCount / BYTES_PER_KILOBYTE));
-  const status = byteCount > 0 ? t('reports.download.received', { size }) : t('reports.download.preparing');
+  const status =
+    byteCount > 0 ? t('reports.download.received', { size }) : t('reports.download.preparing');
 
   return (
     <Sheet
@@ -27,7 +28,9 @@ export function DownloadSheet({ download }: { download: Download }): ReactElemen
       onClose={cancel}
       footer={
         <>
-          {error && <Button label={t('common.retry')} icon="refresh" onPress={() => start(target)} />}
+          {error && (
+            <Button label={t('common.retry')} icon="refresh" onPress={() => start(target)} />
+          )}
           <Button label={t('common.cancel')} variant="secondary" onPress={cancel} />
         </>
       }

@@ -2,7 +2,15 @@ import { ROUNDING_KEY, type ReportName } from '@domain/reports/definitions';
 import { useState, type ReactElement } from 'react';
 
 import { useReportRows, type ReportQuery, type ReportRow, type RowPage } from '@/api/reports';
-import { Button, Card, EmptyState, Grid, NoMatchState, SearchField, SkeletonList } from '@/components/ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Grid,
+  NoMatchState,
+  SearchField,
+  SkeletonList,
+} from '@/components/ui';
 import type { BreakdownDefinition } from '@/reports/definition';
 import { FIGURES, isFigureName, type FigureValues } from '@/reports/figures';
 import { getRowLabel } from '@/reports/rowLabels';
@@ -74,7 +82,9 @@ export function Breakdown({ name, title, breakdown, query, totals }: BreakdownPr
         </Grid>
       );
     }
-    const figures = breakdown.columns.filter((column) => rows.some((row) => row[column] !== undefined));
+    const figures = breakdown.columns.filter((column) =>
+      rows.some((row) => row[column] !== undefined),
+    );
     const listProps = { breakdown, rows, figure, wording, getRowLink };
     const wholeTotals = breakdown.isSelection ? undefined : totals;
     return isWide ? (
@@ -117,7 +127,9 @@ export function Breakdown({ name, title, breakdown, query, totals }: BreakdownPr
         {rowCount > rows.length && (
           <Button
             variant="ghost"
-            label={t('reports.rows.showMore', { remaining: format.quantity(rowCount - rows.length) })}
+            label={t('reports.rows.showMore', {
+              remaining: format.quantity(rowCount - rows.length),
+            })}
             loading={result.isPlaceholderData}
             onPress={() => setLimit(rows.length + PAGE_SIZE)}
           />

@@ -57,7 +57,10 @@ export function BreakdownTable({
     const formatValue = (value: number | null | undefined) =>
       formatFigure(format, figure, value, { hasSymbol: false });
     const total = totals?.[figure] === undefined ? undefined : formatValue(totals[figure]);
-    const textLength = Math.max(total?.length ?? 0, ...rows.map((row) => formatValue(row[figure]).length));
+    const textLength = Math.max(
+      total?.length ?? 0,
+      ...rows.map((row) => formatValue(row[figure]).length),
+    );
     const figureColumn: DataColumn<ReportRow> = {
       key: figure,
       title: t(`reports.figures.${figure}`),
@@ -101,7 +104,10 @@ export function BreakdownTable({
       rows={rows}
       getKey={(row) => row.key}
       remoteSort={{
-        value: { key: sort.field, direction: sort.direction === 'asc' ? 'ascending' : 'descending' },
+        value: {
+          key: sort.field,
+          direction: sort.direction === 'asc' ? 'ascending' : 'descending',
+        },
         onChange: ({ key, direction }) =>
           onSortChange({ field: key, direction: direction === 'ascending' ? 'asc' : 'desc' }),
       }}

@@ -21,7 +21,11 @@ const CHANGE_UNITS = {
   percent: 'points',
 } as const;
 
-export function FigureChange({ figure, report, comparisonLabel }: FigureChangeProps): ReactElement | null {
+export function FigureChange({
+  figure,
+  report,
+  comparisonLabel,
+}: FigureChangeProps): ReactElement | null {
   const value = report.totals[figure];
   const comparisonValue = report.comparisonTotals[figure];
   if (typeof value !== 'number' || typeof comparisonValue !== 'number') return null;

@@ -19,7 +19,9 @@ export function FilterBar({ hasComparison = true }: { hasComparison?: boolean })
   const [isPeriodOpen, setIsPeriodOpen] = useState(false);
 
   const isNamedByPreset = typeof selection === 'string' && selection !== 'lastMonth';
-  const periodLabel = isNamedByPreset ? t(`reports.presets.${selection}`) : formatPeriod(format, query);
+  const periodLabel = isNamedByPreset
+    ? t(`reports.presets.${selection}`)
+    : formatPeriod(format, query);
 
   return (
     <>

@@ -33,9 +33,11 @@ export function RankedRows({
   const { t, format } = wording;
   const { unit, hasRecords } = FIGURES[figure];
   const largestSize = Math.max(...rows.map((row) => Math.abs(row[figure] ?? 0)));
-  const captionFigures = (breakdown.captionFigures ?? [])
-    .map((captionFigure) => (captionFigure === figure ? breakdown.mainFigure : captionFigure));
-  const hasShares = unit === 'money' && hasRecords && !breakdown.timeField && captionFigures.length < 2;
+  const captionFigures = (breakdown.captionFigures ?? []).map((captionFigure) =>
+    captionFigure === figure ? breakdown.mainFigure : captionFigure,
+  );
+  const hasShares =
+    unit === 'money' && hasRecords && !breakdown.timeField && captionFigures.length < 2;
   const hasChange = captionFigures.length === 0 && breakdown.comparedFigure === figure;
 
   function formatShare(value: number): string | undefined {

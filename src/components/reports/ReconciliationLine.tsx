@@ -25,7 +25,9 @@ export function ReconciliationLine({ scope, report }: ReconciliationLineProps): 
   const openChecks = () => navigation.navigate('Reconciliation', { report });
 
   if (error) {
-    return <Banner tone="neutral" message={t('reports.reconciliation.unknown')} onPress={openChecks} />;
+    return (
+      <Banner tone="neutral" message={t('reports.reconciliation.unknown')} onPress={openChecks} />
+    );
   }
   if (!data || isPlaceholderData) {
     return (
@@ -51,5 +53,10 @@ export function ReconciliationLine({ scope, report }: ReconciliationLineProps): 
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
 });

@@ -1,5 +1,10 @@
 import type { ReportName } from '@domain/reports/definitions';
-import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -65,7 +70,10 @@ export function ReportShell<Name extends ReportName>({
         <Stack gap="sm" onLayout={onViewsLayout}>
           <ChipRow
             label={t('reports.rows.breakdown')}
-            options={views.map(({ name: value }) => ({ value, label: t(`reports.views.${value}`) }))}
+            options={views.map(({ name: value }) => ({
+              value,
+              label: t(`reports.views.${value}`),
+            }))}
             value={view.name}
             onChange={(viewName) => navigation.setParams({ view: viewName })}
           />
@@ -87,7 +95,11 @@ export function ReportShell<Name extends ReportName>({
   }
 
   return (
-    <ReportFrame title={t(`reports.titles.${name as ReportName}`)} exportName={name} scrollRef={scrollRef}>
+    <ReportFrame
+      title={t(`reports.titles.${name as ReportName}`)}
+      exportName={name}
+      scrollRef={scrollRef}
+    >
       <ResultView hasOfflineNotice result={result} skeleton={<ReportSkeleton />}>
         {renderReport}
       </ResultView>

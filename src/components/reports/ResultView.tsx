@@ -14,7 +14,11 @@ interface ResultViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-export function OfflineNotice({ result }: { result: PersistedQueryResult<unknown> }): ReactElement | null {
+export function OfflineNotice({
+  result,
+}: {
+  result: PersistedQueryResult<unknown>;
+}): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   if (!result.savedAt) return null;
@@ -41,7 +45,10 @@ export function ResultView<Data>({
   return (
     <QueryView query={result} skeleton={skeleton}>
       {(data) => (
-        <Stack aria-busy={isPlaceholderData} style={isPlaceholderData && { opacity: opacities.disabled }}>
+        <Stack
+          aria-busy={isPlaceholderData}
+          style={isPlaceholderData && { opacity: opacities.disabled }}
+        >
           {hasOfflineNotice && <OfflineNotice result={result} />}
           {children(data)}
         </Stack>

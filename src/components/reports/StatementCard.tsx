@@ -2,7 +2,14 @@ import type { ReportName } from '@domain/reports/definitions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DataTable, KeyValueRow, ListCard, Text, type DataColumn, type TextTone } from '@/components/ui';
+import {
+  DataTable,
+  KeyValueRow,
+  ListCard,
+  Text,
+  type DataColumn,
+  type TextTone,
+} from '@/components/ui';
 import { useFormat } from '@/i18n';
 import type { PanelProps } from '@/reports/definition';
 import { BLANK_VALUE, FIGURES } from '@/reports/figures';
@@ -107,7 +114,13 @@ interface StatementCardProps extends PanelProps<ReportName> {
 }
 
 /** A sum opens its records, and a balance its definition. */
-export function StatementCard({ name, lines, report, query, onExplain }: StatementCardProps): ReactElement {
+export function StatementCard({
+  name,
+  lines,
+  report,
+  query,
+  onExplain,
+}: StatementCardProps): ReactElement {
   const { t } = useTranslation();
   const openRecords = useOpenRecords(name, query);
 
@@ -118,7 +131,9 @@ export function StatementCard({ name, lines, report, query, onExplain }: Stateme
     comparisonAmount: line.comparisonAmount,
     isLevel: isLevel(line),
     onPress: () =>
-      FIGURES[line.figure].hasRecords ? openRecords({ figure: line.figure }) : onExplain(line.figure),
+      FIGURES[line.figure].hasRecords
+        ? openRecords({ figure: line.figure })
+        : onExplain(line.figure),
   }));
   return <StatementRows rows={rows} report={report} />;
 }

@@ -23,7 +23,14 @@ interface TrendChartProps {
   tone?: Tone;
 }
 
-export function TrendChart({ name, report, scope, figure, isLevel, tone }: TrendChartProps): ReactElement {
+export function TrendChart({
+  name,
+  report,
+  scope,
+  figure,
+  isLevel,
+  tone,
+}: TrendChartProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useIsWideLayout();
@@ -51,5 +58,9 @@ export function TrendChart({ name, report, scope, figure, isLevel, tone }: Trend
     if (point) openRecords({ figure, from: point.from, to: point.to });
   }
 
-  return isLevel ? <LineChart {...chartProps} /> : <BarChart {...chartProps} onOpenPoint={openPoint} />;
+  return isLevel ? (
+    <LineChart {...chartProps} />
+  ) : (
+    <BarChart {...chartProps} onOpenPoint={openPoint} />
+  );
 }

@@ -4,9 +4,10 @@ import type { ReportQuery } from '@/api/reports';
 import { useDownload, type Download } from '@/components/download/useDownload';
 import { useRecord } from '@/sync/hooks';
 
-export function useReportDownload(
-  query: ReportQuery,
-): { download: Download; startDownload: (name: ExportName) => Promise<void> } {
+export function useReportDownload(query: ReportQuery): {
+  download: Download;
+  startDownload: (name: ExportName) => Promise<void>;
+} {
   const download = useDownload();
   const branch = useRecord('branch', query.branch);
 

@@ -8,7 +8,7 @@ export function SkeletonGroup({ children }: { children: ReactNode }): ReactEleme
   const { t } = useTranslation();
 
   return (
-    <Stack accessible role="progressbar" aria-label={t('common.loading')}>
+    <Stack accessible aria-busy role="progressbar" aria-label={t('common.loading')}>
       {children}
     </Stack>
   );

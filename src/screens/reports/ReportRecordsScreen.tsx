@@ -43,7 +43,9 @@ export function ReportRecordsScreen({ route }: ScreenProps<'ReportRecords'>): Re
 
   // A stock value is the sum of all movements so far, not of the period's.
   const formatDates = () =>
-    figure === 'closingValue' ? t('reports.records.upTo', { date: format.date(to) }) : formatPeriod(format, period);
+    figure === 'closingValue'
+      ? t('reports.records.upTo', { date: format.date(to) })
+      : formatPeriod(format, period);
 
   function renderSum({ recordCount, totalAmount }: Schemas['ReportRecords']): ReactElement {
     return (
@@ -53,7 +55,10 @@ export function ReportRecordsScreen({ route }: ScreenProps<'ReportRecords'>): Re
             {t(`reports.figures.${figure}`)}
           </Text>
           <Text variant="label" tone="brand">
-            {t('reports.records.count', { count: recordCount, countText: format.quantity(recordCount) })}
+            {t('reports.records.count', {
+              count: recordCount,
+              countText: format.quantity(recordCount),
+            })}
           </Text>
         </Row>
         <FittedText>{formatFigure(format, figure, totalAmount)}</FittedText>

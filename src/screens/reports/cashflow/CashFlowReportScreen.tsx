@@ -6,7 +6,12 @@ import { ReportShell } from '@/components/reports/ReportShell';
 import { TrendChart } from '@/components/reports/TrendChart';
 import { Card, SectionHeader } from '@/components/ui';
 import type { PanelProps, ReportDefinition, Wording } from '@/reports/definition';
-import { createTimeLabel, getAccountLabel, getCashClassLabel, getMethodLabel } from '@/reports/rowLabels';
+import {
+  createTimeLabel,
+  getAccountLabel,
+  getCashClassLabel,
+  getMethodLabel,
+} from '@/reports/rowLabels';
 
 import { CashFlowHeadline } from './CashFlowHeadline';
 import { CashStatement } from './CashStatement';
@@ -58,11 +63,19 @@ const cashFlowReport: ReportDefinition<'cashflow'> = {
   isEmpty: ({ rowCount, totals }) => rowCount === 0 && totals.closingBalance === 0,
   views: [
     { name: 'statement', Panel: CashStatement },
-    { name: 'account', breakdown: { ...WITH_BALANCES, groupBy: 'account', getLabel: getAccountLabel } },
+    {
+      name: 'account',
+      breakdown: { ...WITH_BALANCES, groupBy: 'account', getLabel: getAccountLabel },
+    },
     {
       name: 'day',
       Panel: BalanceChart,
-      breakdown: { ...WITH_BALANCES, groupBy: 'day', timeField: 'key', getLabel: createTimeLabel('day') },
+      breakdown: {
+        ...WITH_BALANCES,
+        groupBy: 'day',
+        timeField: 'key',
+        getLabel: createTimeLabel('day'),
+      },
     },
     {
       name: 'shifts',

@@ -29,11 +29,17 @@ export function CashStatement({ report, query, onExplain }: PanelProps<'cashflow
       key: cashClass,
       label,
       amount,
-      comparisonAmount: classRows?.find((row) => row.key === cashClass)?.comparisonValue ?? undefined,
+      comparisonAmount:
+        classRows?.find((row) => row.key === cashClass)?.comparisonValue ?? undefined,
       isLevel: false,
-      onPress: () => openRecords({ groupBy: 'class', key: cashClass, title: label, figure: 'netCashFlow' }),
+      onPress: () =>
+        openRecords({ groupBy: 'class', key: cashClass, title: label, figure: 'netCashFlow' }),
     };
   });
-  const rows = [createBalanceRow('openingBalance'), ...flowRows, createBalanceRow('closingBalance')];
+  const rows = [
+    createBalanceRow('openingBalance'),
+    ...flowRows,
+    createBalanceRow('closingBalance'),
+  ];
   return <StatementRows rows={rows} report={report} />;
 }

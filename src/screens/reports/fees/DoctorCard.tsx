@@ -4,7 +4,18 @@ import type { ReactElement } from 'react';
 import type { ReportQuery, ReportRow } from '@/api/reports';
 import { useOpenRecords } from '@/components/reports/useOpenRecords';
 import { useWording } from '@/components/reports/useWording';
-import { Avatar, Button, Card, Divider, KeyValueRow, ListRow, Row, SegmentedBar, Stack, Text } from '@/components/ui';
+import {
+  Avatar,
+  Button,
+  Card,
+  Divider,
+  KeyValueRow,
+  ListRow,
+  Row,
+  SegmentedBar,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { spacing, tones } from '@/theme';
 
 export function DoctorCard({ row, query }: { row: ReportRow; query: ReportQuery }): ReactElement {
@@ -19,9 +30,14 @@ export function DoctorCard({ row, query }: { row: ReportRow; query: ReportQuery 
     { figure: 'sinceReversedFees', value: row.sinceReversedFees ?? 0, color: tones.neutral.solid },
   ] as const;
 
-  const services = t('reports.fees.services', { count: serviceCount, countText: format.quantity(serviceCount) });
+  const services = t('reports.fees.services', {
+    count: serviceCount,
+    countText: format.quantity(serviceCount),
+  });
   const branches =
-    branchIds.length > 1 ? t('reports.fees.branches', { count: branchIds.length }) : getBranchName(branchIds[0]);
+    branchIds.length > 1
+      ? t('reports.fees.branches', { count: branchIds.length })
+      : getBranchName(branchIds[0]);
   const payoutBranchId = query.branch === 'all' ? branchIds[0] : query.branch;
 
   return (
@@ -34,7 +50,9 @@ export function DoctorCard({ row, query }: { row: ReportRow; query: ReportQuery 
           value={format.amount(row.accruedFees ?? 0)}
           valueCaption={t('reports.fees.earned')}
           chevron={false}
-          onPress={() => openRecords({ groupBy: 'doctor', key: doctorId, title: name, figure: 'accruedFees' })}
+          onPress={() =>
+            openRecords({ groupBy: 'doctor', key: doctorId, title: name, figure: 'accruedFees' })
+          }
         />
         <SegmentedBar segments={shares} />
         <Row wrap gap="xs" justify="space-between">
@@ -65,7 +83,9 @@ export function DoctorCard({ row, query }: { row: ReportRow; query: ReportQuery 
           flex
           size="small"
           label={t('reports.payout.title')}
-          onPress={() => navigation.navigate('DoctorPayout', { doctorId, branchId: payoutBranchId })}
+          onPress={() =>
+            navigation.navigate('DoctorPayout', { doctorId, branchId: payoutBranchId })
+          }
         />
       </Row>
     </Card>

@@ -22,7 +22,14 @@ function FeeSummary(props: PanelProps<'doctor-fees'>): ReactElement {
 }
 
 const BY_FEES = {
-  columns: ['serviceCount', 'openingPayable', 'accruedFees', 'reversedFees', 'paidFees', 'closingPayable'],
+  columns: [
+    'serviceCount',
+    'openingPayable',
+    'accruedFees',
+    'reversedFees',
+    'paidFees',
+    'closingPayable',
+  ],
   mainFigure: 'accruedFees',
   comparedFigure: 'accruedFees',
   isSearchable: true,
@@ -46,11 +53,21 @@ const doctorFeeReport: ReportDefinition<'doctor-fees'> = {
       breakdown: {
         ...BY_FEES,
         groupBy: 'service',
-        columns: ['serviceCount', 'accruedFees', 'clientPaidFees', 'awaitingFees', 'sinceReversedFees', 'reversedFees'],
+        columns: [
+          'serviceCount',
+          'accruedFees',
+          'clientPaidFees',
+          'awaitingFees',
+          'sinceReversedFees',
+          'reversedFees',
+        ],
         captionFigures: ['serviceCount'],
       },
     },
-    { name: 'branch', breakdown: { ...BY_FEES, groupBy: 'branch', captionFigures: ['closingPayable'] } },
+    {
+      name: 'branch',
+      breakdown: { ...BY_FEES, groupBy: 'branch', captionFigures: ['closingPayable'] },
+    },
     { name: 'summary', Panel: FeeSummary },
   ],
 };

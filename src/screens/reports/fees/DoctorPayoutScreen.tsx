@@ -14,7 +14,11 @@ export function DoctorPayoutScreen({ route }: ScreenProps<'DoctorPayout'>): Reac
   const { branches } = useSession();
   const { doctorId, branchId } = route.params;
   // Today's balance, whatever period the report showed: a later payout may have settled that one.
-  const payables = useDoctorPayables(doctorId, useToday(), branches.map(({ id }) => id));
+  const payables = useDoctorPayables(
+    doctorId,
+    useToday(),
+    branches.map(({ id }) => id),
+  );
 
   if (payables.data) {
     return <PayoutForm doctorId={doctorId} preferredBranchId={branchId} payables={payables.data} />;

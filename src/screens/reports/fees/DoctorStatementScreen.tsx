@@ -51,8 +51,19 @@ export function DoctorStatementScreen({ route }: ScreenProps<'DoctorStatement'>)
     const baseName = `${t('reports.fees.statementOf', { name: data.doctorName })} ${from} ${to}`;
     return (
       <Row>
-        <Button flex variant="secondary" icon="print-outline" label={t('common.print')} onPress={() => printDocument(buildDocument())} />
-        <Button flex icon="share-outline" label={t('common.share')} onPress={() => shareDocument(buildDocument(), baseName)} />
+        <Button
+          flex
+          variant="secondary"
+          icon="print-outline"
+          label={t('common.print')}
+          onPress={() => printDocument(buildDocument())}
+        />
+        <Button
+          flex
+          icon="share-outline"
+          label={t('common.share')}
+          onPress={() => shareDocument(buildDocument(), baseName)}
+        />
       </Row>
     );
   }
@@ -96,7 +107,9 @@ export function DoctorStatementScreen({ route }: ScreenProps<'DoctorStatement'>)
         valueTone={entry.amount < 0 ? 'error' : 'default'}
         valueCaption={getEntryState(entry, wording)}
         onPress={getRecordLink(
-          entry.chargeId ? { type: 'charge', id: entry.chargeId } : { type: 'cashEntry', id: entry.id },
+          entry.chargeId
+            ? { type: 'charge', id: entry.chargeId }
+            : { type: 'cashEntry', id: entry.id },
         )}
       />
     );

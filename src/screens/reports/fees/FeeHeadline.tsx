@@ -15,7 +15,13 @@ export function FeeTrend({ report, query }: PanelProps<'doctor-fees'>): ReactEle
   return (
     <Card>
       <SectionHeader title={t('reports.figures.accruedFees')} />
-      <TrendChart name="doctor-fees" figure="accruedFees" tone="clinic" report={report} scope={query} />
+      <TrendChart
+        name="doctor-fees"
+        figure="accruedFees"
+        tone="clinic"
+        report={report}
+        scope={query}
+      />
     </Card>
   );
 }
@@ -26,22 +32,39 @@ export function FeeHeadline({ report, query, onExplain }: PanelProps<'doctor-fee
   const isWide = useIsWideLayout();
   const { period, totals } = report;
   const headline = (
-    <HeadlineFigure figure="accruedFees" report={report} sentence={describeFees(report, wording)} onPress={onExplain} />
+    <HeadlineFigure
+      figure="accruedFees"
+      report={report}
+      sentence={describeFees(report, wording)}
+      onPress={onExplain}
+    />
   );
 
   if (isWide) {
     return (
       <Card grow>
         {headline}
-        <TrendChart name="doctor-fees" figure="accruedFees" tone="clinic" report={report} scope={query} />
+        <TrendChart
+          name="doctor-fees"
+          figure="accruedFees"
+          tone="clinic"
+          report={report}
+          scope={query}
+        />
       </Card>
     );
   }
 
   const balances = [
-    { figure: 'openingPayable', label: t('reports.fees.owedOn', { date: format.date(period.from, 'dayMonth') }) },
+    {
+      figure: 'openingPayable',
+      label: t('reports.fees.owedOn', { date: format.date(period.from, 'dayMonth') }),
+    },
     { figure: 'paidFees', label: t('reports.figures.paidFees') },
-    { figure: 'closingPayable', label: t('reports.fees.owedOn', { date: format.date(period.to, 'dayMonth') }) },
+    {
+      figure: 'closingPayable',
+      label: t('reports.fees.owedOn', { date: format.date(period.to, 'dayMonth') }),
+    },
   ] as const;
   return (
     <GradientCard gap="sm">

@@ -35,7 +35,11 @@ interface PayoutFormProps {
 
 const payoutForm = payoutInput.omit({ id: true, doctorId: true });
 
-export function PayoutForm({ doctorId, preferredBranchId, payables }: PayoutFormProps): ReactElement {
+export function PayoutForm({
+  doctorId,
+  preferredBranchId,
+  payables,
+}: PayoutFormProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();
@@ -47,7 +51,8 @@ export function PayoutForm({ doctorId, preferredBranchId, payables }: PayoutForm
   const [id] = useState(() => createId());
 
   const getOwed = (branchId: string) => payables.byBranch[branchId] ?? 0;
-  const getSuggestedAmount = (branchId: string) => (getOwed(branchId) > 0 ? getOwed(branchId) : null);
+  const getSuggestedAmount = (branchId: string) =>
+    getOwed(branchId) > 0 ? getOwed(branchId) : null;
   const initialBranchId = branches.find(({ id }) => id === preferredBranchId)?.id ?? branch.id;
   const { control, handleSubmit, setValue, formState } = useZodForm(payoutForm, {
     branchId: initialBranchId,
@@ -58,7 +63,10 @@ export function PayoutForm({ doctorId, preferredBranchId, payables }: PayoutForm
   });
   const { isDirty, dirtyFields } = formState;
   const { allowLeave } = useUnsavedChangesGuard(isDirty);
-  const [branchId, account, amount] = useWatch({ control, name: ['branchId', 'account', 'amount'] });
+  const [branchId, account, amount] = useWatch({
+    control,
+    name: ['branchId', 'account', 'amount'],
+  });
   const openShifts = useRecordsBy('shift', 'branchId', branchId).filter((shift) => !shift.closedAt);
 
   function selectBranch(selectedId: string): void {
@@ -142,7 +150,12 @@ export function PayoutForm({ doctorId, preferredBranchId, payables }: PayoutForm
           }))}
         />
       )}
-      <FormTextField control={control} name="note" label={t('common.note')} hint={t('common.optional')} />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('common.note')}
+        hint={t('common.optional')}
+      />
     </Screen>
   );
 }

@@ -28,7 +28,8 @@ export function LossesReportScreen(): ReactElement {
   const query = useReportFilters();
   const sales = useReport('sales', query);
   const profit = useReport('profit', query);
-  const belowCostCount = useReportRows('sales', { ...query, groupBy: 'belowCost', limit: 1 }).data?.rowCount;
+  const belowCostCount = useReportRows('sales', { ...query, groupBy: 'belowCost', limit: 1 }).data
+    ?.rowCount;
   const reconciliation = useReconciliation(query);
   const openProfitRecords = useOpenRecords('profit', query);
 
@@ -54,7 +55,9 @@ export function LossesReportScreen(): ReactElement {
           icon="trending-down-outline"
           tone="warning"
           title={t('reports.views.belowCost')}
-          value={belowCostCount === undefined ? '' : t('reports.losses.items', { count: belowCostCount })}
+          value={
+            belowCostCount === undefined ? '' : t('reports.losses.items', { count: belowCostCount })
+          }
           onPress={() => navigation.navigate('SalesReport', { view: 'belowCost' })}
         />
       </ListCard>
@@ -103,7 +106,9 @@ export function LossesReportScreen(): ReactElement {
         <Stack>
           <SectionHeader title={t('reports.losses.uncollected')} />
           <ResultView result={reconciliation} skeleton={<SkeletonList rowCount={4} />}>
-            {({ checks }) => <CheckList checks={checks.filter(({ name }) => LOSS_CHECKS.includes(name))} />}
+            {({ checks }) => (
+              <CheckList checks={checks.filter(({ name }) => LOSS_CHECKS.includes(name))} />
+            )}
           </ResultView>
         </Stack>
       </Grid>

@@ -6,7 +6,17 @@ import type { Schemas } from '@/api/types';
 import { SparkBars } from '@/components/charts';
 import { FigureChange } from '@/components/reports/FigureChange';
 import { HeadlineFigure } from '@/components/reports/HeadlineFigure';
-import { Card, FittedText, GradientCard, Grid, Icon, IconTile, Row, Stack, Text } from '@/components/ui';
+import {
+  Card,
+  FittedText,
+  GradientCard,
+  Grid,
+  Icon,
+  IconTile,
+  Row,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { REPORT_ICONS, REPORT_ROUTES } from '@/reports/definition';
 import { formatBucket } from '@/reports/periodLabels';
@@ -70,7 +80,12 @@ export function OverviewFigures({ overview }: { overview: Overview }): ReactElem
       <SalesCard overview={overview} />
       <Grid>
         {TILES.map(({ report, figure, tone }) => (
-          <Card key={report} grow gap="sm" onPress={() => navigation.navigate(REPORT_ROUTES[report])}>
+          <Card
+            key={report}
+            grow
+            gap="sm"
+            onPress={() => navigation.navigate(REPORT_ROUTES[report])}
+          >
             <Row wrap gap="xs" justify="space-between">
               <IconTile icon={REPORT_ICONS[report]} tone={tone} size={32} />
               <FigureChange figure={figure} report={overview} />
@@ -82,7 +97,10 @@ export function OverviewFigures({ overview }: { overview: Overview }): ReactElem
                 </Text>
                 <Icon name="chevron-forward" size={12} tone="muted" />
               </Row>
-              <FittedText variant="section" tone={overview.totals[figure] < 0 ? 'error' : 'default'}>
+              <FittedText
+                variant="section"
+                tone={overview.totals[figure] < 0 ? 'error' : 'default'}
+              >
                 {format.money(overview.totals[figure])}
               </FittedText>
             </Stack>

@@ -8,8 +8,20 @@ import { useIsWideLayout } from '@/theme';
 const QUESTIONS = [
   { name: 'profit', icon: 'pie-chart-outline', tone: 'success', route: 'ProfitReport' },
   { name: 'cash', icon: 'wallet-outline', tone: 'info', route: 'CashFlowReport' },
-  { name: 'movers', icon: 'trending-up-outline', tone: 'brand', route: 'SalesReport', view: 'movers' },
-  { name: 'earners', icon: 'trophy-outline', tone: 'grooming', route: 'ProfitReport', view: 'earners' },
+  {
+    name: 'movers',
+    icon: 'trending-up-outline',
+    tone: 'brand',
+    route: 'SalesReport',
+    view: 'movers',
+  },
+  {
+    name: 'earners',
+    icon: 'trophy-outline',
+    tone: 'grooming',
+    route: 'ProfitReport',
+    view: 'earners',
+  },
   { name: 'fees', icon: 'medkit-outline', tone: 'clinic', route: 'DoctorFeeReport' },
   { name: 'stock', icon: 'cube-outline', tone: 'hotel', route: 'StockReport' },
   { name: 'leaks', icon: 'water-outline', tone: 'error', route: 'LossesReport' },

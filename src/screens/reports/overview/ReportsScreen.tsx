@@ -52,7 +52,12 @@ function ReportPreview({ name }: { name: ReportName }): ReactElement {
     <ResultView hasOfflineNotice result={result} skeleton={<SkeletonCard bodyHeight={48} />}>
       {(report) => (
         <Card>
-          <HeadlineFigure figure={HEADLINE_FIGURES[name]} report={report} icon="chevron-forward" onPress={openReport} />
+          <HeadlineFigure
+            figure={HEADLINE_FIGURES[name]}
+            report={report}
+            icon="chevron-forward"
+            onPress={openReport}
+          />
           <Button
             variant="secondary"
             icon={REPORT_ICONS[name]}

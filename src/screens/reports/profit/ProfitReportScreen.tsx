@@ -28,7 +28,15 @@ function ProfitStatement(props: PanelProps<'profit'>): ReactElement {
 }
 
 const BY_NET_PROFIT = {
-  columns: ['netSales', 'grossProfit', 'doctorFees', 'stockLosses', 'operatingExpenses', 'netProfit', 'netMarginPercent'],
+  columns: [
+    'netSales',
+    'grossProfit',
+    'doctorFees',
+    'stockLosses',
+    'operatingExpenses',
+    'netProfit',
+    'netMarginPercent',
+  ],
   mainFigure: 'netProfit',
   comparedFigure: 'netProfit',
   captionFigures: ['netMarginPercent'],
@@ -49,7 +57,12 @@ const profitReport: ReportDefinition<'profit'> = {
     { name: 'earners', Panel: TopEarners },
     {
       name: 'month',
-      breakdown: { ...BY_NET_PROFIT, groupBy: 'month', timeField: 'key', getLabel: createTimeLabel('month') },
+      breakdown: {
+        ...BY_NET_PROFIT,
+        groupBy: 'month',
+        timeField: 'key',
+        getLabel: createTimeLabel('month'),
+      },
     },
     { name: 'branch', breakdown: { ...BY_NET_PROFIT, groupBy: 'branch', isSearchable: true } },
     {

@@ -25,11 +25,17 @@ function EarnerList({
   const { t } = wording;
   const openRecords = useOpenRecords('sales', query);
   const result = useReportRows('sales', { ...query, groupBy, sort: figure, limit: ROW_COUNT });
-  const breakdown: BreakdownDefinition = { ...SALES_BREAKDOWNS[groupBy], captionFigures: ['marginPercent'] };
+  const breakdown: BreakdownDefinition = {
+    ...SALES_BREAKDOWNS[groupBy],
+    captionFigures: ['marginPercent'],
+  };
 
   return (
     <Stack gap="sm">
-      <SectionHeader title={t(`reports.views.${groupBy}`)} caption={t(`reports.figures.${figure}`)} />
+      <SectionHeader
+        title={t(`reports.views.${groupBy}`)}
+        caption={t(`reports.figures.${figure}`)}
+      />
       <ResultView result={result} skeleton={<SkeletonList rowCount={3} />}>
         {({ rows }) => (
           <RankedRows
@@ -39,7 +45,13 @@ function EarnerList({
             totals={report.totals}
             wording={wording}
             getRowLink={(row) => () =>
-              openRecords({ groupBy, key: row.key, figure, title: getRowLabel(breakdown, row, wording) })}
+              openRecords({
+                groupBy,
+                key: row.key,
+                figure,
+                title: getRowLabel(breakdown, row, wording),
+              })
+            }
           />
         )}
       </ResultView>

@@ -15,7 +15,11 @@ import { useReportFilters } from '@/reports/useReportFilters';
 
 type Failure = Schemas['ReconciliationFailure'];
 
-function describeFailure(check: CheckName, failure: Failure, wording: Wording): { title: string; details: string[] } {
+function describeFailure(
+  check: CheckName,
+  failure: Failure,
+  wording: Wording,
+): { title: string; details: string[] } {
   const { t, format, getBranchName } = wording;
   const { label, detail, businessDate } = failure;
   const date = businessDate ? format.date(businessDate) : '';
@@ -23,14 +27,19 @@ function describeFailure(check: CheckName, failure: Failure, wording: Wording): 
 
   switch (check) {
     case 'unsyncedDevices': {
-      const lastSync = date ? t('reports.reconciliation.lastSynced', { date }) : t('reports.reconciliation.neverSynced');
+      const lastSync = date
+        ? t('reports.reconciliation.lastSynced', { date })
+        : t('reports.reconciliation.neverSynced');
       return { title: label, details: [detail, lastSync] };
     }
     case 'numberGaps':
       return { title: label === detail ? label : `${label} – ${detail}`, details: context };
     case 'flaggedSales': {
       const flags = SALE_FLAGS.filter((flag) => detail.split(',').includes(flag));
-      return { title: label, details: [...context, ...flags.map((flag) => t(`transactions.flags.${flag}`))] };
+      return {
+        title: label,
+        details: [...context, ...flags.map((flag) => t(`transactions.flags.${flag}`))],
+      };
     }
     default:
       return { title: label, details: [detail, ...context] };
@@ -54,7 +63,9 @@ export function CheckFailuresScreen({ route }: ScreenProps<'CheckFailures'>): Re
         subtitle={details.filter(Boolean).join(' · ')}
         value={actual === null ? undefined : format.amount(actual)}
         valueCaption={
-          expected === null ? undefined : t('reports.reconciliation.expected', { amount: format.amount(expected) })
+          expected === null
+            ? undefined
+            : t('reports.reconciliation.expected', { amount: format.amount(expected) })
         }
         onPress={getRecordLink(failure)}
       />
@@ -74,8 +85,16 @@ export function CheckFailuresScreen({ route }: ScreenProps<'CheckFailures'>): Re
             items={pages.flatMap((page) => page.failures)}
             getKey={(failure) => `${failure.id}:${failure.branchId}`}
             renderItem={renderFailure}
-            header={pages[0]?.failureCount ? <Banner message={t(`reports.checkAdvice.${check}`)} /> : null}
-            empty={<EmptyState icon="checkmark-circle-outline" tone="success" title={t(`reports.checkPasses.${check}`)} />}
+            header={
+              pages[0]?.failureCount ? <Banner message={t(`reports.checkAdvice.${check}`)} /> : null
+            }
+            empty={
+              <EmptyState
+                icon="checkmark-circle-outline"
+                tone="success"
+                title={t(`reports.checkPasses.${check}`)}
+              />
+            }
             isLoadingMore={result.isFetchingNextPage}
             onEndReached={() => result.fetchNextPage({ cancelRefetch: false })}
             onRefresh={result.refetch}

@@ -7,7 +7,11 @@ import { ListCard, ListRow } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { CHECK_ICONS, CHECK_TONES, describeCheckFailures } from '@/reports/reconciliation';
 
-export function CheckList({ checks }: { checks: readonly Schemas['ReconciliationCheck'][] }): ReactElement {
+export function CheckList({
+  checks,
+}: {
+  checks: readonly Schemas['ReconciliationCheck'][];
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -21,9 +25,17 @@ export function CheckList({ checks }: { checks: readonly Schemas['Reconciliation
             key={check.name}
             icon={CHECK_ICONS[check.status]}
             tone={CHECK_TONES[check.status]}
-            title={hasPassed ? t(`reports.checkPasses.${check.name}`) : describeCheckFailures(check, { t, format })}
+            title={
+              hasPassed
+                ? t(`reports.checkPasses.${check.name}`)
+                : describeCheckFailures(check, { t, format })
+            }
             subtitle={hasPassed ? null : t(`reports.checkAdvice.${check.name}`)}
-            onPress={hasPassed ? undefined : () => navigation.navigate('CheckFailures', { check: check.name })}
+            onPress={
+              hasPassed
+                ? undefined
+                : () => navigation.navigate('CheckFailures', { check: check.name })
+            }
           />
         );
       })}

@@ -25,7 +25,10 @@ export function ReconciliationScreen({ route }: ScreenProps<'Reconciliation'>): 
   const { t } = useTranslation();
   const format = useFormat();
   const seesAllChecks = useSession().can(REPORT_PERMISSIONS.reconciliation);
-  const result = useReconciliation(useReportFilters(), seesAllChecks ? undefined : route.params?.report);
+  const result = useReconciliation(
+    useReportFilters(),
+    seesAllChecks ? undefined : route.params?.report,
+  );
 
   function renderChecks(reconciliation: Schemas['Reconciliation']): ReactElement {
     const { status, checks } = reconciliation;

@@ -11,7 +11,8 @@ import { describeSales } from '@/reports/sentences';
 export function SalesHeadline({ report, query, onExplain }: PanelProps<'sales'>): ReactElement {
   const wording = useWording(query);
   const movers = useSalesMovers({ ...query, groupBy: 'department' });
-  const sentence = movers.data && !movers.isPlaceholderData ? describeSales(report, movers.data, wording) : '';
+  const sentence =
+    movers.data && !movers.isPlaceholderData ? describeSales(report, movers.data, wording) : '';
 
   return (
     <Card grow>

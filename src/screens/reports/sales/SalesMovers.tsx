@@ -28,7 +28,10 @@ function MoverLists({ query }: { query: ReportQuery & { groupBy: MoverBreakdown 
     const period = formatComparisonPeriod(format, movers);
     return (
       <Stack gap="sm">
-        <SectionHeader title={t(`reports.sales.${side}`)} caption={t('reports.sales.against', { period })} />
+        <SectionHeader
+          title={t(`reports.sales.${side}`)}
+          caption={t('reports.sales.against', { period })}
+        />
         <ListCard>
           {movers[side].map((mover) => {
             const label = getRowLabel(SALES_BREAKDOWNS[groupBy], mover, wording);
@@ -44,7 +47,9 @@ function MoverLists({ query }: { query: ReportQuery & { groupBy: MoverBreakdown 
                 valueTone={tone}
                 barValue={Math.abs(mover.change) / Math.max(...sizes)}
                 barTone={tone}
-                onPress={() => openRecords({ groupBy, key: mover.key, title: label, figure: 'netSales' })}
+                onPress={() =>
+                  openRecords({ groupBy, key: mover.key, title: label, figure: 'netSales' })
+                }
               />
             );
           })}

@@ -11,13 +11,29 @@ import {
 } from '@/reports/rowLabels';
 
 const BY_LINE = {
-  columns: ['qty', 'grossSales', 'discounts', 'returns', 'netSales', 'grossProfit', 'marginPercent'],
+  columns: [
+    'qty',
+    'grossSales',
+    'discounts',
+    'returns',
+    'netSales',
+    'grossProfit',
+    'marginPercent',
+  ],
   mainFigure: 'netSales',
   comparedFigure: 'netSales',
 } as const;
 
 const BY_SALE = {
-  columns: ['transactionCount', 'averageSale', 'netSales', 'grossProfit', 'marginPercent', 'tax', 'total'],
+  columns: [
+    'transactionCount',
+    'averageSale',
+    'netSales',
+    'grossProfit',
+    'marginPercent',
+    'tax',
+    'total',
+  ],
   mainFigure: 'netSales',
   comparedFigure: 'netSales',
 } as const;
@@ -50,7 +66,12 @@ export const SALES_BREAKDOWNS = {
     getLabel: getMethodLabel,
   },
   branch: { ...BY_SALE, groupBy: 'branch', isSearchable: true },
-  cashier: { ...BY_SALE, groupBy: 'cashier', isSearchable: true, captionFigures: ['transactionCount'] },
+  cashier: {
+    ...BY_SALE,
+    groupBy: 'cashier',
+    isSearchable: true,
+    captionFigures: ['transactionCount'],
+  },
   customer: {
     ...BY_SALE,
     groupBy: 'customer',

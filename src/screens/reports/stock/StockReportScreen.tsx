@@ -43,7 +43,14 @@ function describeLastSale({ branchId, lastSoldDate }: ReportRow, wording: Wordin
 }
 
 const BY_VALUE = {
-  columns: ['openingValue', 'receivedValue', 'soldValue', 'writeOffValue', 'closingValue', 'retailValue'],
+  columns: [
+    'openingValue',
+    'receivedValue',
+    'soldValue',
+    'writeOffValue',
+    'closingValue',
+    'retailValue',
+  ],
   mainFigure: 'closingValue',
   comparedFigure: 'closingValue',
   isSearchable: true,
@@ -121,7 +128,10 @@ const stockReport: ReportDefinition<'stock'> = {
         emptyMessage: 'negative',
       },
     },
-    { name: 'category', breakdown: { ...BY_VALUE, groupBy: 'category', getLabel: getCategoryLabel } },
+    {
+      name: 'category',
+      breakdown: { ...BY_VALUE, groupBy: 'category', getLabel: getCategoryLabel },
+    },
     { name: 'branch', breakdown: { ...BY_VALUE, groupBy: 'branch' } },
   ],
 };
