@@ -1,9 +1,10 @@
-import type {
-  CountInput,
-  DeliveryInput,
-  RevaluationInput,
-  TransferInput,
-  WriteOffInput,
+import {
+  MAX_DOCUMENT_LINES,
+  type CountInput,
+  type DeliveryInput,
+  type RevaluationInput,
+  type TransferInput,
+  type WriteOffInput,
 } from '@domain/stock/stockInputs';
 import {
   useInfiniteQuery,
@@ -48,9 +49,12 @@ export function usePostTransfer(): RetrySafePost<TransferInput> {
 
 export function usePostCount(): (body: Omit<CountInput, 'id'>) => Promise<unknown> {
   const api = useApi();
-  return useApiMutation((body: Omit<CountInput, 'id'>) =>
-    api.POST('/stock/counts', { body: { ...body, id: createUuid() } }),
-  ).mutateAsync;
+  return useApiMutation(async (body: Omit<CountInput, 'id'>) => {
+    for (let start = 0; start < body.lines.length; start += MAX_DOCUMENT_LINES) {
+      const lines = body.lines.slice(start, start + MAX_DOCUMENT_LINES);
+      await api.POST('/stock/counts', { body: { ...body, id: createUuid(), lines } });
+    }
+  }).mutateAsync;
 }
 
 export function usePostRevaluation(): (body: Omit<RevaluationInput, 'id'>) => Promise<unknown> {

@@ -37,6 +37,16 @@ describe('POST /stock/counts', () => {
     expect(await getStock(business, itemId)).toEqual({ qty: 7, value: 420_000 });
   });
 
+  it('changes nothing when the same count is posted again with a new id', async () => {
+    const { business, itemId, postCount } = await createCountFixture();
+    await postCount(8, MORNING);
+    await issueStock(business, itemId, 1, NOON);
+
+    await postCount(8, MORNING);
+
+    expect(await getStock(business, itemId)).toEqual({ qty: 7, value: 420_000 });
+  });
+
   it('ignores a count that is older than the latest one', async () => {
     const { business, itemId, postCount } = await createCountFixture();
     await postCount(8, NOON);

@@ -1,42 +1,22 @@
-import { isActiveBooking } from '@domain/bookings/bookingStatus';
-import { fromWallClockTime, getDatePart } from '@domain/dates';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateItem } from '@/api/items';
-import type { Booking, Item } from '@/api/types';
+import type { Item } from '@/api/types';
+import { useUpcomingBookings } from '@/components/bookings/bookingHooks';
+import { UpcomingBookings } from '@/components/bookings/UpcomingBookings';
 import { OnlineSubmitButton } from '@/components/sync/OnlineSubmitButton';
-import { Banner, ListCard, ListRow, SectionHeader, Sheet, Text, useToast } from '@/components/ui';
-import { useToday } from '@/contexts/useToday';
-import { useFormat } from '@/i18n';
-import { useRecord, useRecords, useRecordsBy } from '@/sync/hooks';
-
-import { joinParts } from './useItemText';
-
-function AffectedBookingRow({ booking }: { booking: Booking }): ReactElement {
-  const { dateTime, timeZone } = useFormat();
-  const pet = useRecord('pet', booking.petId);
-  const branch = useRecord('branch', booking.branchId);
-  // Read in the formatter's own zone, a wall-clock time is shown unchanged.
-  const start = dateTime(fromWallClockTime(booking.start, timeZone));
-
-  return (
-    <ListRow
-      icon="calendar-outline"
-      title={pet?.name ?? ''}
-      subtitle={joinParts([start, branch?.name])}
-    />
-  );
-}
+import { Banner, Sheet, Text, useToast } from '@/components/ui';
+import { useRecords, useRecordsBy } from '@/sync/hooks';
 
 export function ArchiveSheet({ item, onClose }: { item: Item; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
-  const today = useToday();
+  // A listed booking opens its own screen, which the sheet would cover.
+  const isFocused = useIsFocused();
   const updateItem = useUpdateItem();
-  const bookings = useRecordsBy('booking', 'serviceId', item.id)
-    .filter((booking) => isActiveBooking(booking) && getDatePart(booking.end) >= today)
-    .sort((a, b) => a.start.localeCompare(b.start));
+  const bookings = useUpcomingBookings('serviceId', item.id);
   const parentNames = useRecords('item')
     .filter(
       ({ archived, components }) =>
@@ -53,7 +33,7 @@ export function ArchiveSheet({ item, onClose }: { item: Item; onClose: () => voi
 
   return (
     <Sheet
-      visible
+      visible={isFocused}
       title={t('catalog.archive.title', { name: item.name })}
       footer={
         <OnlineSubmitButton variant="danger" label={t('common.archive')} onPress={archiveItem} />
@@ -69,15 +49,9 @@ export function ArchiveSheet({ item, onClose }: { item: Item; onClose: () => voi
         />
       )}
       {bookings.length > 0 && (
-        <>
-          <SectionHeader title={t('catalog.archive.bookings', { count: bookings.length })} />
-          <ListCard>
-            {bookings.map((booking) => (
-              <AffectedBookingRow key={booking.id} booking={booking} />
-            ))}
-          </ListCard>
-        </>
+        <Banner tone="warning" message={t('catalog.archive.keepsBookings')} />
       )}
+      <UpcomingBookings bookings={bookings} />
     </Sheet>
   );
 }

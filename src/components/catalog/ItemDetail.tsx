@@ -27,12 +27,13 @@ import {
 } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useTable } from '@/sync/hooks';
 
 import { ArchiveSheet } from './ArchiveSheet';
 import { ItemFigures } from './ItemFigures';
 import { ItemIcon } from './ItemIcon';
-import { joinParts, useItemText } from './useItemText';
+import { useItemText } from './useItemText';
 
 const CODE_FIELDS = ['sku', 'barcode', 'unit'] as const;
 
@@ -49,14 +50,14 @@ function PriceCard({ item }: { item: Item }): ReactElement {
         <Stack flex gap="none">
           <Text variant="section">{item.name}</Text>
           <Text variant="caption" tone="muted">
-            {joinParts([t(`common.departments.${item.department}`), item.category])}
+            {joinDetails([t(`common.departments.${item.department}`), item.category])}
           </Text>
         </Stack>
       </Row>
       <Stack gap="none">
         <FittedText variant="display">{money(item.price)}</FittedText>
         <Text variant="caption" tone="muted">
-          {joinParts([t('common.price'), business.taxRate > 0 && taxNote])}
+          {joinDetails([t('common.price'), business.taxRate > 0 && taxNote])}
         </Text>
       </Stack>
     </Card>
@@ -78,7 +79,7 @@ function ComponentList({ item }: { item: Item }): ReactElement {
         key={itemId}
         leading={<ItemIcon item={component} />}
         title={component.name}
-        subtitle={joinParts([qtyText, component.archived && t('common.archived')])}
+        subtitle={joinDetails([qtyText, component.archived && t('common.archived')])}
         value={amount(multiplyAmount(getComponentUnitAmount(component), qty))}
       />
     );

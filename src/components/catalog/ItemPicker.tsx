@@ -16,13 +16,14 @@ import {
 } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { findItemByCode, getItemSearchFields } from '@/search/itemSearch';
 import { useSearch } from '@/search/useSearch';
 import { useRecords, useTable } from '@/sync/hooks';
 
 import { ItemIcon } from './ItemIcon';
 import { ItemSearchField } from './ItemSearchField';
-import { joinParts, useItemText } from './useItemText';
+import { useItemText } from './useItemText';
 
 export interface ItemPickerProps {
   visible: boolean;
@@ -65,15 +66,15 @@ function ItemChoices({
 
   function selectByCode(code: string): void {
     const item = findItemByCode(allItems.filter(isOffered), code);
-    if (!item || selectedIds.includes(item.id)) return;
+    if (!item) return;
     setQuery('');
-    selectItem(item);
+    if (!multiple || !selectedIds.includes(item.id)) selectItem(item);
   }
 
   function getSubtitle(item: Item): string {
-    if (!isStockedType(item.type)) return joinParts([money(item.price), describeItem(item)]);
+    if (!isStockedType(item.type)) return joinDetails([money(item.price), describeItem(item)]);
     const qty = stockTable.get(getStockId(branchId ?? branch.id, item.id))?.qty ?? 0;
-    return joinParts([money(item.price), t('stock.onHand', { qty: formatQty(qty, item.unit) })]);
+    return joinDetails([money(item.price), t('stock.onHand', { qty: formatQty(qty, item.unit) })]);
   }
 
   function renderItem(item: Item): ReactElement {
@@ -100,7 +101,12 @@ function ItemChoices({
 
   return (
     <>
-      <ItemSearchField value={query} onChange={setQuery} onCode={selectByCode} />
+      <ItemSearchField
+        value={query}
+        onChange={setQuery}
+        onCode={selectByCode}
+        keepFocusOnSubmit={multiple}
+      />
       <VirtualList
         variant="plain"
         items={items}

@@ -9,9 +9,15 @@ interface ItemSearchFieldProps {
   onChange: (query: string) => void;
   /** Receives a barcode from the camera, or the text that a hardware scanner ended with Enter. */
   onCode?: (code: string) => void;
+  keepFocusOnSubmit?: boolean;
 }
 
-export function ItemSearchField({ value, onChange, onCode }: ItemSearchFieldProps): ReactElement {
+export function ItemSearchField({
+  value,
+  onChange,
+  onCode,
+  keepFocusOnSubmit,
+}: ItemSearchFieldProps): ReactElement {
   const { t } = useTranslation();
 
   function handleScan(barcode: string): void {
@@ -24,7 +30,8 @@ export function ItemSearchField({ value, onChange, onCode }: ItemSearchFieldProp
       placeholder={t('catalog.search')}
       value={value}
       onChange={onChange}
-      onSubmit={() => onCode?.(value)}
+      onSubmit={onCode}
+      keepFocusOnSubmit={keepFocusOnSubmit}
       action={<ScanButton onScan={handleScan} />}
     />
   );

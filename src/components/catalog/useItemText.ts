@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 
 const QTY_DECIMALS = 6;
 
@@ -13,19 +14,15 @@ interface ItemText {
   describeItem: (item: Item) => string;
 }
 
-export function joinParts(parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function useItemText(): ItemText {
   const { t } = useTranslation();
   const { quantity } = useFormat();
 
   function describeItem(item: Item): string {
-    if (isStockedType(item.type)) return joinParts([item.category, item.sku]);
+    if (isStockedType(item.type)) return joinDetails([item.category, item.sku]);
     if (item.type === 'service') {
       const kind = t(`common.serviceCategories.${item.serviceCategory ?? 'other'}`);
-      return joinParts([kind, t('catalog.minutes', { count: item.durationMin ?? 0 })]);
+      return joinDetails([kind, t('catalog.minutes', { count: item.durationMin ?? 0 })]);
     }
     if (item.type === 'compound') {
       return t('catalog.ingredientCount', { count: item.components.length });

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
-import { joinParts, useItemText } from '@/components/catalog/useItemText';
+import { useItemText } from '@/components/catalog/useItemText';
 import { ListCard, ListRow } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useTable } from '@/sync/hooks';
 
 import { StockStatusBadge } from './StockBadge';
@@ -24,7 +25,7 @@ export function BranchLevelList({ item }: { item: Item }): ReactElement {
         <ListRow
           key={level.branchId}
           title={branchTable.get(level.branchId)?.name ?? ''}
-          subtitle={joinParts([
+          subtitle={joinDetails([
             money(level.value),
             level.minQty > 0 && t('stock.minimum', { qty: quantity(level.minQty) }),
           ])}

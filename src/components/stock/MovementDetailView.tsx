@@ -100,7 +100,8 @@ function MovementLinks({ movement, linksToHistory }: MovementLinksProps): ReactE
   const navigation = useNavigation();
   const { can } = useSession();
   const { saleId, saleNumber, itemId, branchId } = movement;
-  if (!saleId && !linksToHistory) return null;
+  const chargeId = can('useMedicalRecords') ? movement.chargeId : null;
+  if (!saleId && !chargeId && !linksToHistory) return null;
 
   return (
     <ListCard>
@@ -109,6 +110,13 @@ function MovementLinks({ movement, linksToHistory }: MovementLinksProps): ReactE
           icon="receipt-outline"
           title={t('stock.movement.receipt', { number: saleNumber })}
           onPress={can('sell') ? () => navigation.navigate('SaleDetail', { saleId }) : undefined}
+        />
+      )}
+      {chargeId && (
+        <ListRow
+          icon="medkit-outline"
+          title={t('stock.movement.charge')}
+          onPress={() => navigation.navigate('ChargeDetail', { chargeId })}
         />
       )}
       {linksToHistory && (

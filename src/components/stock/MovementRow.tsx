@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MovementSummary } from '@/api/stock';
-import { joinParts, useItemText } from '@/components/catalog/useItemText';
+import { useItemText } from '@/components/catalog/useItemText';
 import { ListRow, type IconName } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { Tone } from '@/theme';
 
 export const MOVEMENT_STYLES: Record<MovementReason, { icon: IconName; tone: Tone }> = {
@@ -55,7 +56,7 @@ export function MovementRow({
     <ListRow
       {...MOVEMENT_STYLES[movement.reason]}
       title={t(`common.movementReasons.${movement.reason}`)}
-      subtitle={joinParts([
+      subtitle={joinDetails([
         date(movement.businessDate),
         showsBranch && movement.branchName,
         movement.saleNumber ?? (movement.supplier || movement.note),

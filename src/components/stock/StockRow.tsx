@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemIcon } from '@/components/catalog/ItemIcon';
-import { joinParts, useItemText } from '@/components/catalog/useItemText';
+import { useItemText } from '@/components/catalog/useItemText';
 import { ListRow } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 
 import { StockStatusBadge } from './StockBadge';
 import type { ItemLevel } from './stockLevels';
@@ -25,7 +26,7 @@ export function StockRow({
     <ListRow
       leading={<ItemIcon item={item} />}
       title={item.name}
-      subtitle={joinParts([
+      subtitle={joinDetails([
         money(level.value),
         level.minQty > 0 && t('stock.minimum', { qty: quantity(level.minQty) }),
         item.archived && t('common.archived'),

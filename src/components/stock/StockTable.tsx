@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ItemIcon } from '@/components/catalog/ItemIcon';
 import { useItemText } from '@/components/catalog/useItemText';
-import { DataTable, Row, Stack, Text, type DataColumn } from '@/components/ui';
+import { Badge, DataTable, Row, Stack, Text, type DataColumn } from '@/components/ui';
 import { useFormat } from '@/i18n';
 
 import { StockStatusBadge } from './StockBadge';
@@ -46,7 +46,12 @@ export function StockTable({ levels, onPress }: StockTableProps): ReactElement {
       key: 'status',
       title: t('common.status'),
       minWidth: 90,
-      renderCell: (level) => <StockStatusBadge level={level} />,
+      renderCell: (level) =>
+        level.status === 'ok' ? (
+          <Badge tone="success" label={t('stock.statuses.ok')} />
+        ) : (
+          <StockStatusBadge level={level} />
+        ),
     },
     {
       key: 'qty',

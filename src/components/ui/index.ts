@@ -55,6 +55,7 @@ export * from './SwitchField';
 export * from './Text';
 export * from './TextField';
 export * from './TimeField';
+export * from './toFiniteNumber';
 export * from './Touchable';
 export * from './UiProvider';
 export * from './useRefreshControl';

@@ -1,6 +1,8 @@
 export const messages = {
   search: 'Search name, SKU or barcode',
   import: 'Import a spreadsheet',
+  otherTabMatch: 'No match in {{tab}}',
+  showOtherTab: 'Show {{tab}}',
   allCategories: 'All categories',
   each: '{{amount}} each',
   removeLine: 'Remove {{name}}',
@@ -119,8 +121,7 @@ export const messages = {
       'It can no longer be sold, booked or prescribed. Past sales and reports keep it, and you can restore it at any time.',
     hasStock: 'It still has stock, which keeps its value until you write it off.',
     usedIn: 'It is still part of {{names}}.',
-    bookings_one: '{{count, number}} upcoming booking keeps this service',
-    bookings_other: '{{count, number}} upcoming bookings keep this service',
+    keepsBookings: 'Bookings that are already made stay as they are.',
     done: '{{name}} archived',
   },
   picker: {

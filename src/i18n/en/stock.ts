@@ -16,7 +16,7 @@ export const messages = {
   inStockCount_one: '{{inStockCount, number}} of {{count, number}} item in stock',
   inStockCount_other: '{{inStockCount, number}} of {{count, number}} items in stock',
   columns: { onHand: 'In stock', minimum: 'Minimum' },
-  statuses: { low: 'Low', negative: 'Negative', out: 'Sold out' },
+  statuses: { low: 'Low', negative: 'Negative', out: 'Sold out', ok: 'OK' },
   actions: {
     receive: 'Receive',
     count: 'Count',
@@ -42,6 +42,7 @@ export const messages = {
     valueAfter: 'Value afterwards',
     actor: 'Recorded by',
     receipt: 'Receipt {{number}}',
+    charge: 'Clinic charge',
     history: 'This item’s history',
     correctionHint:
       'Units went out before they were received, at an estimated cost. This corrects that estimate to what they really cost.',

@@ -3,6 +3,8 @@ import type * as en from '../en/catalog';
 export const messages: typeof en.messages = {
   search: 'Cari nama, SKU, atau barcode',
   import: 'Impor spreadsheet',
+  otherTabMatch: 'Tidak ada hasil di {{tab}}',
+  showOtherTab: 'Tampilkan {{tab}}',
   allCategories: 'Semua kategori',
   each: '{{amount}} per unit',
   removeLine: 'Hapus {{name}}',
@@ -124,8 +126,7 @@ export const messages: typeof en.messages = {
       'Item ini tidak lagi dapat dijual, dipesan, atau diresepkan. Penjualan dan laporan lama tetap memuatnya, dan Anda dapat memulihkannya kapan saja.',
     hasStock: 'Stoknya masih ada dan tetap bernilai sampai Anda menghapusnya.',
     usedIn: 'Masih menjadi bagian dari {{names}}.',
-    bookings_one: '{{count, number}} pemesanan mendatang tetap memakai layanan ini',
-    bookings_other: '{{count, number}} pemesanan mendatang tetap memakai layanan ini',
+    keepsBookings: 'Pemesanan yang sudah dibuat tidak berubah.',
     done: '{{name}} diarsipkan',
   },
   picker: {

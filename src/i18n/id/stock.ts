@@ -18,7 +18,7 @@ export const messages: typeof en.messages = {
   inStockCount_one: '{{inStockCount, number}} dari {{count, number}} item tersedia',
   inStockCount_other: '{{inStockCount, number}} dari {{count, number}} item tersedia',
   columns: { onHand: 'Stok', minimum: 'Minimum' },
-  statuses: { low: 'Menipis', negative: 'Minus', out: 'Habis' },
+  statuses: { low: 'Menipis', negative: 'Minus', out: 'Habis', ok: 'Aman' },
   actions: {
     receive: 'Terima',
     count: 'Hitung',
@@ -44,6 +44,7 @@ export const messages: typeof en.messages = {
     valueAfter: 'Nilai sesudahnya',
     actor: 'Dicatat oleh',
     receipt: 'Struk {{number}}',
+    charge: 'Tagihan klinik',
     history: 'Riwayat item ini',
     correctionHint:
       'Barang keluar sebelum tercatat masuk, dengan harga pokok perkiraan. Mutasi ini mengoreksinya ke harga pokok sebenarnya.',

@@ -105,7 +105,28 @@ export function CatalogScreen({ navigation, route }: ScreenProps<'Catalog'>): Re
       />
     </Row>
   );
-  const isFiltered = query !== '' || filters.category !== '' || filters.showsArchived;
+
+  function renderEmptyState(): ReactElement {
+    const otherType = ITEM_TYPES.find((name) => matchesByType.has(name));
+    if (query && otherType && !matchesByType.has(type)) {
+      const tab = t(`common.itemTypesPlural.${otherType}`);
+      return (
+        <EmptyState
+          icon="search-outline"
+          title={t('catalog.otherTabMatch', { tab: t(`common.itemTypesPlural.${type}`) })}
+          action={{
+            label: t('catalog.showOtherTab', { tab }),
+            variant: 'secondary',
+            onPress: () => selectType(otherType),
+          }}
+        />
+      );
+    }
+    if (query || filters.category || filters.showsArchived) {
+      return <NoMatchState query={query} onClear={clearFilters} />;
+    }
+    return <EmptyCatalog type={type} />;
+  }
 
   const list = (
     <Screen
@@ -141,13 +162,7 @@ export function CatalogScreen({ navigation, route }: ScreenProps<'Catalog'>): Re
           />
         )}
         header={itemsOfType.length > 0 ? filterRow : null}
-        empty={
-          isFiltered ? (
-            <NoMatchState query={query} onClear={clearFilters} />
-          ) : (
-            <EmptyCatalog type={type} />
-          )
-        }
+        empty={renderEmptyState()}
         onRefresh={refresh}
       />
     </Screen>

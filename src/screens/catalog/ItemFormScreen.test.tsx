@@ -112,7 +112,7 @@ describe('an edit', () => {
 
   it('sends only the changed fields', async () => {
     const { updates } = await renderEditor();
-    fillField('Minimum stock', '3');
+    fillField('Minimum stock: Kemang', '3');
 
     await saveItem('Kibble');
 

@@ -6,12 +6,18 @@ import { useTranslation } from 'react-i18next';
 
 import { usePostRevaluation } from '@/api/stock';
 import type { Item } from '@/api/types';
-import { toFiniteNumber } from '@/components/catalog/form/itemFormModel';
 import { DocumentLines } from '@/components/stock/documents/DocumentLines';
 import { DocumentScreen } from '@/components/stock/documents/DocumentScreen';
 import { useDocumentContext } from '@/components/stock/documents/useDocumentContext';
 import { getAverageCost } from '@/components/stock/stockLevels';
-import { Banner, FormAmountField, FormTextField, useConfirm, useZodForm } from '@/components/ui';
+import {
+  Banner,
+  FormAmountField,
+  FormTextField,
+  useConfirm,
+  useZodForm,
+  toFiniteNumber,
+} from '@/components/ui';
 import { useFormat } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
 

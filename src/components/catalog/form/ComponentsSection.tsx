@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormDecimalField, KeyValueRow } from '@/components/ui';
+import { FormDecimalField, KeyValueRow, toFiniteNumber } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useTable } from '@/sync/hooks';
 
 import { ItemLines } from '../ItemLines';
-import { toFiniteNumber, type ItemForm } from './itemFormModel';
+import type { ItemForm } from './itemFormModel';
 
 interface ComponentsSectionProps {
   form: ItemForm;

@@ -31,7 +31,7 @@ import {
 } from './itemFormModel';
 import { PricingSection } from './PricingSection';
 import { listRevaluableLevels, RevaluationOffer } from './RevaluationOffer';
-import { StockSection } from './StockSection';
+import { MinimumStockSection, OpeningStockSection } from './StockSection';
 
 interface ItemEditorProps {
   type: ItemType;
@@ -93,14 +93,14 @@ export function ItemEditor({ type, item }: ItemEditorProps): ReactElement {
         <PricingSection form={form} />
         <RevaluationOffer form={form} initialCost={initialDraft.cost} levels={levels} />
       </Stack>
-      {isStockedType(type) && (
-        <Stack>
-          <StockSection form={form} isNew={!item} />
-        </Stack>
-      )}
       <Stack>
         <DetailsSection form={form} />
       </Stack>
+      {isStockedType(type) && (
+        <Stack>
+          {item ? <MinimumStockSection form={form} /> : <OpeningStockSection form={form} />}
+        </Stack>
+      )}
     </Screen>
   );
 }

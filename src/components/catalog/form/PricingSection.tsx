@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, FormAmountField, Grid } from '@/components/ui';
+import { Banner, FormAmountField, Grid, toFiniteNumber } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
 import { useTable } from '@/sync/hooks';
 
-import { toFiniteNumber, type ItemForm } from './itemFormModel';
+import type { ItemForm } from './itemFormModel';
 
 function MarginBanner({ price, cost }: { price: number; cost: number }): ReactElement {
   const { t } = useTranslation();

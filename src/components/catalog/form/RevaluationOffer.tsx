@@ -4,10 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { StockLevel } from '@/components/stock/stockLevels';
-import { Card, FormSwitchField } from '@/components/ui';
+import { Card, FormSwitchField, toFiniteNumber } from '@/components/ui';
 import { useFormat } from '@/i18n';
 
-import { toFiniteNumber, type ItemForm } from './itemFormModel';
+import type { ItemForm } from './itemFormModel';
 
 /** Returns the levels whose value a revaluation at `unitCost` would change. */
 export function listRevaluableLevels(

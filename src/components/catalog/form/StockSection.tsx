@@ -7,7 +7,37 @@ import { useTable } from '@/sync/hooks';
 
 import type { ItemForm } from './itemFormModel';
 
-export function StockSection({ form, isNew }: { form: ItemForm; isNew: boolean }): ReactElement {
+export function MinimumStockSection({ form }: { form: ItemForm }): ReactElement {
+  const { t } = useTranslation();
+  const branchTable = useTable('branch');
+  const [branches, unit] = useWatch({ control: form.control, name: ['branches', 'unit'] });
+
+  return (
+    <>
+      <SectionHeader title={t('catalog.fields.minimumStock')} caption={t('common.optional')} />
+      <Grid columns={Math.min(branches.length, 2)}>
+        {branches.map(({ branchId }, index) => {
+          const branchName = branchTable.get(branchId)?.name ?? '';
+          return (
+            <FormDecimalField
+              key={branchId}
+              control={form.control}
+              name={`branches.${index}.minQty`}
+              label={branchName}
+              aria-label={`${t('catalog.fields.minimumStock')}: ${branchName}`}
+              suffix={unit}
+            />
+          );
+        })}
+      </Grid>
+      <Text variant="caption" tone="muted">
+        {t('catalog.form.minimumHint')}
+      </Text>
+    </>
+  );
+}
+
+export function OpeningStockSection({ form }: { form: ItemForm }): ReactElement {
   const { t } = useTranslation();
   const branchTable = useTable('branch');
   const { control } = form;
@@ -22,15 +52,13 @@ export function StockSection({ form, isNew }: { form: ItemForm; isNew: boolean }
         return (
           <Card key={branchId} gap="sm" aria-label={branchName}>
             <Text weight="medium">{branchName}</Text>
-            <Grid columns={isNew ? 2 : 1}>
-              {isNew && (
-                <FormDecimalField
-                  control={control}
-                  name={`branches.${index}.openingQty`}
-                  label={t('catalog.fields.openingStock')}
-                  suffix={unit}
-                />
-              )}
+            <Grid>
+              <FormDecimalField
+                control={control}
+                name={`branches.${index}.openingQty`}
+                label={t('catalog.fields.openingStock')}
+                suffix={unit}
+              />
               <FormDecimalField
                 control={control}
                 name={`branches.${index}.minQty`}

@@ -91,8 +91,3 @@ export function toItemChanges(values: ItemFormValues, initial: ItemFormDraft): I
     .map(({ branchId, minQty }) => ({ branchId, minQty: minQty ?? 0 }));
   return { ...Object.fromEntries(changes), ...(minimumStock.length > 0 && { minimumStock }) };
 }
-
-/** Lets a total be shown while one of its fields is empty or malformed. */
-export function toFiniteNumber(value: number | null | undefined): number {
-  return value && Number.isFinite(value) ? value : 0;
-}

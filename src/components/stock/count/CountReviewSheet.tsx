@@ -1,4 +1,5 @@
-import { multiplyAmount, sumAmounts } from '@domain/money';
+import { sumAmounts } from '@domain/money';
+import { valueAtAverageCost } from '@domain/stock/costing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,7 @@ import { EmptyState, KeyValueRow, ListRow, Sheet, Text, VirtualList } from '@/co
 import { useFormat } from '@/i18n';
 import { useTable } from '@/sync/hooks';
 
-import { getAverageCost, readLevel } from '../stockLevels';
+import { readLevel } from '../stockLevels';
 import { getDifference, type CountEntry } from './countDraft';
 
 interface CountReviewSheetProps {
@@ -35,8 +36,8 @@ export function CountReviewSheet({
     const item = itemTable.get(entry.itemId);
     const qty = getDifference(entry);
     if (!item || qty === 0) return [];
-    const unitCost = getAverageCost(readLevel(stockTable, branchId, item.id)) ?? item.cost ?? 0;
-    return [{ item, qty, value: multiplyAmount(unitCost, qty) }];
+    const balance = { ...readLevel(stockTable, branchId, item.id), lastUnitCost: null };
+    return [{ item, qty, value: valueAtAverageCost(balance, qty, item.cost ?? 0) }];
   });
   const totalValue = sumAmounts(differences.map((difference) => difference.value));
 

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { joinParts, useItemText } from '@/components/catalog/useItemText';
+import { useItemText } from '@/components/catalog/useItemText';
 import { Badge, DecimalField, Row, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { spacing } from '@/theme';
 
 import type { ItemLevel } from '../stockLevels';
@@ -37,7 +38,7 @@ export function CountRow({ level, entry, onChange }: CountRowProps): ReactElemen
         <Stack gap="none">
           <Text weight="medium">{item.name}</Text>
           <Text variant="caption" tone="muted">
-            {joinParts([t('stock.count.expected', { qty: expectedQty }), item.sku])}
+            {joinDetails([t('stock.count.expected', { qty: expectedQty }), item.sku])}
           </Text>
         </Stack>
         {entry && isValidEntry(entry) && <DifferenceBadge difference={getDifference(entry)} />}

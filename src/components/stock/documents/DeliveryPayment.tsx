@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { joinParts } from '@/components/catalog/useItemText';
 import { FormChipField, FormSelectField } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useRecordsBy, useTable } from '@/sync/hooks';
 
 import type { DeliveryForm } from './deliveryFormModel';
@@ -32,7 +32,7 @@ export function DeliveryPayment({ form, branchId }: DeliveryPaymentProps): React
     .filter((shift) => shift.closedAt === null)
     .map((shift) => ({
       value: shift.id,
-      label: joinParts([staffTable.get(shift.staffId)?.name, dateTime(shift.openedAt)]),
+      label: joinDetails([staffTable.get(shift.staffId)?.name, dateTime(shift.openedAt)]),
     }));
 
   return (

@@ -4,8 +4,7 @@ import { multiplyAmount, prorateAmount, sumAmounts } from '@domain/money';
 import { stockNoteField, type DeliveryInput } from '@domain/stock/stockInputs';
 import { z } from 'zod';
 
-import { toFiniteNumber } from '@/components/catalog/form/itemFormModel';
-import type { FormDraft, ZodForm } from '@/components/ui';
+import { toFiniteNumber, type FormDraft, type ZodForm } from '@/components/ui';
 
 export const COST_BASES = ['unit', 'line'] as const;
 export type CostBasis = (typeof COST_BASES)[number];

@@ -2,8 +2,8 @@ import { sumAmounts } from '@domain/money';
 import { calculateIssue } from '@domain/stock/costing';
 import { useTranslation } from 'react-i18next';
 
-import { toFiniteNumber } from '@/components/catalog/form/itemFormModel';
 import { useItemText } from '@/components/catalog/useItemText';
+import { toFiniteNumber } from '@/components/ui';
 import { useTable } from '@/sync/hooks';
 
 import { readLevel } from '../stockLevels';
