@@ -25,7 +25,7 @@ function chooseOption(page: Page, name: string) {
 test('bookings: calendar', async ({ page, signInAs }) => {
   const { calendar } = getTexts();
   await signInAs('owner', 'bookings');
-  await expect(page.getByText('Dr Sari Anjani')).toBeVisible();
+  await expect(page.getByText('Dr Sari Anjani', { exact: true })).toBeVisible();
   await captureScreen(page, 'bookings-day');
 
   await chooseOption(page, calendar.views.rooms);

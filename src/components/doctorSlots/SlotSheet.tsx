@@ -21,6 +21,7 @@ import { useSession } from '@/contexts/SessionContext';
 
 import { SlotErrorBanner } from './SlotErrorBanner';
 import { WeekdayChips } from './WeekdayChips';
+import { useWeekdayFormatter } from './weekdays';
 
 const DEFAULT_HOURS = { start: '09:00', end: '12:00', slotMin: 30 };
 
@@ -41,6 +42,7 @@ interface SlotSheetProps {
 
 export function SlotSheet({ doctor, weekday, slot, onClose }: SlotSheetProps): ReactElement {
   const { t } = useTranslation();
+  const formatWeekday = useWeekdayFormatter();
   const confirm = useConfirm();
   const { branch, branches } = useSession();
   const createSlots = useCreateDoctorSlots();
@@ -77,7 +79,11 @@ export function SlotSheet({ doctor, weekday, slot, onClose }: SlotSheetProps): R
   return (
     <Sheet
       visible
-      title={t(slot ? 'bookings.slots.edit' : 'bookings.slots.addFirst')}
+      title={
+        slot
+          ? t('bookings.slots.edit', { weekday: formatWeekday(weekday) })
+          : t('bookings.slots.addFirst')
+      }
       onClose={onClose}
       hasUnsavedChanges={formState.isDirty}
       footer={

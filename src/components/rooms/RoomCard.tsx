@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PetAvatar } from '@/components/pets/PetAvatar';
-import { Badge, Button, Card, Divider, ListRow, Row, Stack, Text } from '@/components/ui';
+import { Badge, Button, Card, Divider, IconTile, ListRow, Row, Stack, Text } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
 import { useRecord } from '@/sync/hooks';
@@ -56,17 +56,20 @@ export function RoomCard({ occupancy }: { occupancy: RoomOccupancy }): ReactElem
 
   return (
     <Card grow gap="sm" aria-label={name}>
-      <Stack gap="none">
-        <Row align="flex-start">
-          <Text flex variant="card" numberOfLines={2}>
-            {name}
+      <Row gap="md">
+        <IconTile icon="bed-outline" tone={occupantCount > 0 ? 'hotel' : 'neutral'} />
+        <Stack flex gap="none">
+          <Row wrap gap="xs" justify="space-between">
+            <Text variant="card" numberOfLines={2} style={{ flexShrink: 1 }}>
+              {name}
+            </Text>
+            <OccupancyBadge {...occupancy} />
+          </Row>
+          <Text variant="caption" tone="muted">
+            {describeRoom(room)}
           </Text>
-          <OccupancyBadge {...occupancy} />
-        </Row>
-        <Text variant="caption" tone="muted">
-          {describeRoom(room)}
-        </Text>
-      </Stack>
+        </Stack>
+      </Row>
       {occupantCount > 0 && (
         <Stack gap="none">
           <Divider />

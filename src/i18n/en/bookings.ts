@@ -180,7 +180,7 @@ export const messages = {
     dayOff: 'Day off',
     add: 'Add hours on {{weekday}}',
     addFirst: 'Add hours',
-    edit: 'Edit hours',
+    edit: 'Hours on {{weekday}}',
     copy: 'Copy {{weekday}} to other days',
     copyTo: 'Copy to',
     copyAction: 'Copy',

@@ -185,7 +185,7 @@ export const messages: typeof en.messages = {
     dayOff: 'Libur',
     add: 'Tambah jam pada hari {{weekday}}',
     addFirst: 'Tambah jam',
-    edit: 'Ubah jam',
+    edit: 'Jam hari {{weekday}}',
     copy: 'Salin {{weekday}} ke hari lain',
     copyTo: 'Salin ke',
     copyAction: 'Salin',

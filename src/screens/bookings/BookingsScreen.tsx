@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Booking } from '@/api/types';
 import { AgendaList } from '@/components/bookings/calendar/AgendaList';
@@ -17,18 +17,22 @@ import {
 } from '@/components/bookings/calendar/useCalendarData';
 import { getWeekRange } from '@/components/bookings/calendar/weekLayout';
 import { BookingDetail } from '@/components/bookings/detail/BookingDetail';
-import { Button, ErrorState, Screen, SkeletonList, Text } from '@/components/ui';
+import { Button, ErrorState, Screen, SectionHeader, SkeletonList, Text } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useToday } from '@/contexts/useToday';
 import { useFormat } from '@/i18n';
 import { useSyncActions } from '@/sync/hooks';
 import { colors, radii, shadows, sizes, spacing, useIsWideLayout } from '@/theme';
 
+/** A narrower window needs all of its width for the columns. */
+const AGENDA_PANEL_MIN_WIDTH = 1280;
+
 export function BookingsScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
+  const { width } = useWindowDimensions();
   const today = useToday();
   const canBook = useSession().can('manageBookings');
   const { refresh } = useSyncActions();
@@ -75,22 +79,37 @@ export function BookingsScreen(): ReactElement {
   };
   const onAdd = canBook ? addBooking : undefined;
 
+  const agenda = (
+    <AgendaList
+      bookings={bookings}
+      span={span}
+      onOpen={openBooking}
+      onAdd={onAdd}
+      onRefresh={refresh}
+    />
+  );
+
   function renderContent(): ReactElement {
     if (isLoading) return <SkeletonList />;
     if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (view !== 'list') {
-      return <CalendarBoard {...actions} {...range} view={view} bookings={bookings} />;
+    if (view === 'list') return agenda;
+    return <CalendarBoard {...actions} {...range} view={view} bookings={bookings} />;
+  }
+
+  function renderSidePanel(): ReactElement | null {
+    if (selectedId) {
+      const closePanel = (): void => setSelectedId(null);
+      return <BookingDetail key={selectedId} bookingId={selectedId} onClose={closePanel} />;
     }
+    const hasAgenda = span === 'day' && view !== 'list' && bookings.length > 0;
+    if (!hasAgenda || width < AGENDA_PANEL_MIN_WIDTH) return null;
     return (
-      <AgendaList
-        bookings={bookings}
-        span={span}
-        onOpen={openBooking}
-        onAdd={onAdd}
-        onRefresh={refresh}
-      />
+      <Screen scroll={false} header={<SectionHeader title={format.date(date, 'long')} />}>
+        {agenda}
+      </Screen>
     );
   }
+  const sidePanel = isWide ? renderSidePanel() : null;
 
   return (
     <View style={styles.panes}>
@@ -136,22 +155,14 @@ export function BookingsScreen(): ReactElement {
           </View>
         )}
       </Screen>
-      {isWide && selectedId && (
-        <View style={styles.detailPane}>
-          <BookingDetail
-            key={selectedId}
-            bookingId={selectedId}
-            onClose={() => setSelectedId(null)}
-          />
-        </View>
-      )}
+      {sidePanel && <View style={styles.sidePanel}>{sidePanel}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  detailPane: { width: sizes.sidePanel, borderLeftWidth: 1, borderLeftColor: colors.border },
+  sidePanel: { width: sizes.sidePanel, borderLeftWidth: 1, borderLeftColor: colors.border },
   todayButton: {
     position: 'absolute',
     bottom: spacing.md,

@@ -1,10 +1,12 @@
-import { isPractisingDoctor } from '@domain/permissions';
+import { isPractisingDoctor, worksInBranch } from '@domain/permissions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Staff } from '@/api/types';
 import { compareByName } from '@/components/bookings/bookingSelection';
 import { DoctorWeek } from '@/components/doctorSlots/DoctorWeek';
 import { Banner, ChipRow, EmptyState, Screen } from '@/components/ui';
+import { useSession } from '@/contexts/SessionContext';
 import type { ScreenProps } from '@/navigation/types';
 import { useIsOnline, useRecords, useSyncActions } from '@/sync/hooks';
 
@@ -13,9 +15,12 @@ export function DoctorSlotsScreen({ navigation, route }: ScreenProps<'DoctorSlot
   const isOnline = useIsOnline();
   const { refresh } = useSyncActions();
   const [staffId, setStaffId] = useState(route.params?.staffId);
+  const { branch } = useSession();
+  // The doctors of the active branch come first.
+  const getRank = (staff: Staff): number => (worksInBranch(staff, branch.id) ? 0 : 1);
   const doctors = useRecords('staff')
     .filter((staff) => staff.active && isPractisingDoctor(staff))
-    .sort(compareByName);
+    .sort((first, second) => getRank(first) - getRank(second) || compareByName(first, second));
   const doctor = doctors.find(({ id }) => id === staffId) ?? doctors[0];
 
   if (!doctor) {

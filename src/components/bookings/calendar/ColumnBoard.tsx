@@ -6,7 +6,7 @@ import { radii, serviceCategoryTones, sizes, spacing, tones } from '@/theme';
 
 import type { CalendarResource } from './calendarResources';
 
-export const GUTTER_WIDTH = 42;
+const GUTTER_WIDTH = sizes.touchTarget;
 const MIN_COLUMN_WIDTH = 92;
 // When columns overflow, this share of the next one shows that there is more to the side.
 const PEEK_FRACTION = 0.25;

@@ -121,6 +121,11 @@ export function DayGrid(props: DayGridProps): ReactElement {
   );
   const currentMinute = toMinuteOfDay(now);
   const isNowVisible = getDatePart(now) === date && from <= currentMinute && currentMinute <= to;
+  // The label of the current time takes the place of an hour's that it would cover.
+  const labelledMarks = hourMarks.filter(
+    (minute) =>
+      !isNowVisible || Math.abs(scale.toY(minute) - scale.toY(currentMinute)) > BLOCK_LINE_HEIGHT,
+  );
   const firstBlockMinute = Math.min(
     ...layout.columns.flatMap(({ blocks }) => blocks.map((block) => block.from)),
   );
@@ -133,7 +138,7 @@ export function DayGrid(props: DayGridProps): ReactElement {
       initialScrollY={Number.isFinite(focusMinute) ? scale.toY(focusMinute) : 0}
       gutter={
         <>
-          {hourMarks.map((minute) => (
+          {labelledMarks.map((minute) => (
             <Text
               key={minute}
               variant="caption"

@@ -31,7 +31,7 @@ interface BlockContent {
 
 const STATUS_ICONS: Partial<Record<Booking['status'], IconName>> = {
   checked_in: 'enter-outline',
-  in_service: 'play',
+  in_service: 'paw',
   done: 'checkmark',
 };
 
