@@ -5,11 +5,13 @@ import type {
   PayoutInput,
 } from '../domain/cash/cashInputs';
 import type { ControllerRequest } from '../http/route';
+import type { CashEntryDetail, OpeningBalances, ShiftDetail } from '../schemas/cashSchemas';
 import type { IdParams, IdResponse } from '../schemas/commonSchemas';
 import * as cashEntryService from '../services/cash/cashEntryService';
+import * as cashQueries from '../services/cash/cashQueries';
 import * as categoryService from '../services/cash/categoryService';
 import * as shiftService from '../services/cash/shiftService';
-import { runWriteTransaction } from '../services/transactions';
+import { runReadTransaction, runWriteTransaction } from '../services/transactions';
 
 export function recordPayout({
   context,
@@ -55,5 +57,32 @@ export function updateCategory({
 }: ControllerRequest<{ params: IdParams; body: CashCategoryChanges }>): Promise<void> {
   return runWriteTransaction(context, (writeContext) =>
     categoryService.updateCategory(writeContext, params.id, body),
+  );
+}
+
+export function getCashEntry({
+  context,
+  params,
+}: ControllerRequest<{ params: IdParams }>): Promise<CashEntryDetail> {
+  return runReadTransaction(context, (readContext) =>
+    cashQueries.getEntryDetail(readContext, params.id),
+  );
+}
+
+export function getShift({
+  context,
+  params,
+}: ControllerRequest<{ params: IdParams }>): Promise<ShiftDetail> {
+  return runReadTransaction(context, (readContext) =>
+    cashQueries.getShiftDetail(readContext, params.id),
+  );
+}
+
+export function getOpeningBalances({
+  context,
+  params,
+}: ControllerRequest<{ params: IdParams }>): Promise<OpeningBalances> {
+  return runReadTransaction(context, (readContext) =>
+    cashQueries.sumOpeningBalances(readContext, params.id),
   );
 }

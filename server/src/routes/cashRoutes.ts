@@ -6,9 +6,37 @@ import {
   payoutInput,
 } from '../domain/cash/cashInputs';
 import { defineRoute } from '../http/route';
+import { cashEntryDetail, openingBalances, shiftDetail } from '../schemas/cashSchemas';
 import { idParams, idResponse } from '../schemas/commonSchemas';
 
 export const cashRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/cash-entries/{id}',
+    summary: 'Get a cash entry and the id of its reversal',
+    access: 'sell',
+    params: idParams,
+    response: cashEntryDetail,
+    controller: cashController.getCashEntry,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/shifts/{id}',
+    summary: 'Get a shift with its sales and cash entries',
+    access: 'sell',
+    params: idParams,
+    response: shiftDetail,
+    controller: cashController.getShift,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/branches/{id}/opening-balances',
+    summary: "Get a branch's opening balance in each account",
+    access: 'manageCash',
+    params: idParams,
+    response: openingBalances,
+    controller: cashController.getOpeningBalances,
+  }),
   defineRoute({
     method: 'post',
     path: '/doctor-payouts',

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Business } from '@/api/types';
-import { KeyValueRow, ListCard, SectionHeader } from '@/components/ui';
+import { KeyValueRow, ListCard, SectionHeader, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 
 type TaxSettings = Pick<Business, 'taxRate' | 'pricesIncludeTax' | 'roundingIncrement'>;
@@ -26,7 +26,7 @@ export function TaxExample({ settings }: { settings: TaxSettings }): ReactElemen
 
   return (
     <>
-      <SectionHeader title={t('settings.tax.example')} caption={t('settings.tax.exampleHint')} />
+      <SectionHeader title={t('settings.tax.example')} />
       <ListCard>
         <KeyValueRow label={t('common.price')} value={format.amount(price)} />
         <KeyValueRow label={taxLabel} value={format.amount(tax)} />
@@ -38,6 +38,9 @@ export function TaxExample({ settings }: { settings: TaxSettings }): ReactElemen
         )}
         <KeyValueRow emphasis="strong" label={t('common.total')} value={format.money(total)} />
       </ListCard>
+      <Text variant="caption" tone="muted">
+        {t('settings.tax.exampleHint')}
+      </Text>
     </>
   );
 }

@@ -58,6 +58,7 @@ export function VirtualList<Item>({
 
   return (
     <FlatList
+      tabIndex={0}
       data={items}
       keyExtractor={getKey}
       renderItem={renderRow}

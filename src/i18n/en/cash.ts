@@ -1,3 +1,102 @@
-export const messages = {};
+export const messages = {
+  listLabel: 'History',
+  lists: {
+    entries: 'Money in and out',
+    shifts: 'Shifts',
+  },
+  empty: {
+    entries: 'No entries yet',
+    shifts: 'No shifts yet',
+  },
+  emptyHints: {
+    entries: 'Record expenses and other income above. Sales are counted for you.',
+    shifts: 'Open a shift above to check the drawer at the end of the day.',
+  },
+  recentOnly: 'The last {{days}} days.',
+  olderInReport: 'The last {{days}} days. Older ones are in the cash flow report.',
+  actions: {
+    expense: 'Expense',
+    income: 'Other income',
+    transfer: 'Bank deposit',
+    balance: 'Opening balance',
+  },
+  shift: {
+    title: 'Shift',
+    noneTitle: 'No shift open here',
+    noneMessage: 'Count the drawer now, and again at closing, to see if cash is over or short.',
+    salesSince: 'Sales since {{time}}',
+    progress_one: '{{count}} transaction · opened with {{amount}}',
+    progress_other: '{{count}} transactions · opened with {{amount}}',
+    open: 'Open',
+    balanced: 'Balanced',
+    short: '{{amount}} short',
+    over: '{{amount}} over',
+    drawer: 'Drawer',
+    openingCash: 'Opening cash',
+    cashSales: 'Cash sales, less change',
+    entriesTotal: 'Money in and out',
+    expected: 'Expected',
+    afterCount: 'After the count',
+    counted: 'Counted',
+    sales_one: '{{count}} sale',
+    sales_other: '{{count}} sales',
+    markReviewed: 'Mark as reviewed',
+  },
+  opening: {
+    title: 'Open a shift',
+    amount: 'Cash in the drawer',
+    hint: 'Count it before the first sale.',
+    carried: 'The last count and the entries since come to {{amount}}.',
+    asBalance: 'This is the opening balance',
+    asBalanceHint: "The branch's cash account starts with this amount.",
+    action: 'Start shift',
+  },
+  closing: {
+    title: 'Close shift',
+    amount: 'Cash counted',
+    hint: "Count the whole drawer. The count can't be changed afterwards.",
+    action: 'Save count and close',
+  },
+  entry: {
+    title: 'Cash entry',
+    titles: {
+      expense: 'Record an expense',
+      income: 'Record other income',
+    },
+    category: 'Category',
+    account: 'Account',
+    kind: 'Kind',
+    recordedBy: 'Recorded by',
+    openShift: 'View',
+  },
+  transfer: {
+    title: 'Bank deposit',
+    hint: "It moves money between accounts and doesn't affect profit.",
+    to: 'To',
+    from: 'From',
+  },
+  balance: {
+    title: 'Opening balance',
+    message:
+      'What this branch had in the account when you started with Pawtally. It is not income.',
+    recorded: 'This account already has an opening balance of {{amount}}. This adds to it.',
+  },
+  reversal: {
+    action: 'Reverse this entry',
+    title: 'Reverse this entry?',
+    message: 'An entry of {{amount}} is added, dated today. The original stays in its own day.',
+    reason: 'Reason',
+    confirm: 'Reverse',
+    wasReversed: 'This entry was reversed.',
+    isReversal: 'This reverses an earlier entry.',
+  },
+};
 
-export const errors = {};
+export const errors = {
+  same_account: 'Choose two different accounts.',
+  entry_already_reversed: 'This entry has already been reversed.',
+  entry_is_reversal: "A reversal can't be reversed. Record the entry again.",
+  shift_open: 'This shift is still open.',
+  shift_not_open: 'That shift has been closed. Choose another drawer, or none.',
+  not_a_doctor: 'Only doctors can be paid fees.',
+};

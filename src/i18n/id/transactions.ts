@@ -37,7 +37,7 @@ export const messages: typeof en.messages = {
     apply: 'Tampilkan tanggal ini',
   },
   filters: {
-    shift: 'Satu sif',
+    shift: 'Satu shift',
     allMethods: 'Semua metode',
     statuses: {
       all: 'Semua status',

@@ -13,6 +13,7 @@ import {
   Screen,
   SectionHeader,
   SkeletonList,
+  Text,
 } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 
@@ -42,7 +43,7 @@ export function AccountScreen(): ReactElement {
       </ListCard>
       <LanguageField />
 
-      <SectionHeader title={t('settings.devices.title')} caption={t('settings.devices.hint')} />
+      <SectionHeader title={t('settings.devices.title')} />
       <QueryView query={sessionsQuery} skeleton={<SkeletonList rowCount={2} />}>
         {(sessions) => (
           <ListCard>
@@ -52,6 +53,9 @@ export function AccountScreen(): ReactElement {
           </ListCard>
         )}
       </QueryView>
+      <Text variant="caption" tone="muted">
+        {t('settings.devices.hint')}
+      </Text>
       {isChangingPassword && <PasswordSheet onClose={() => setIsChangingPassword(false)} />}
     </Screen>
   );

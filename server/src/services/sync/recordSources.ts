@@ -22,6 +22,7 @@ import { StockLevel } from '../../models/StockLevel';
 import { Visit } from '../../models/Visit';
 import { VisitNote } from '../../models/VisitNote';
 import { getBookingAccessFilter } from '../bookings/bookingQueries';
+import { isEntryVisible, serializeEntry } from '../cash/cashQueries';
 import { loadItemRecords } from '../catalog/itemRecords';
 import type { ReadContext } from '../context';
 import { loadSaleRecords } from '../sales/saleRecords';
@@ -62,18 +63,10 @@ const loadStock: RowLoader = async (context, ids) => {
   return rows.map((row) => ({ ...row, value: undefined }));
 };
 
-/**
- * Other staff receive their own entries, and the bare amounts of those that count towards a shift's
- * expected cash. The rest would reveal costs, fees and drawings.
- */
 const loadCashEntries: RowLoader = async (context, ids) => {
   const { actor } = context;
   const rows = await findRows(context, CashEntry, { id: ids });
-  if (hasPermission(actor, 'manageCash')) return rows;
-
-  return rows
-    .filter((row) => row.actorId === actor.staffId || row.shiftId)
-    .map((row) => (row.actorId === actor.staffId ? row : { ...row, doctorId: null, note: '' }));
+  return rows.filter((row) => isEntryVisible(actor, row)).map((row) => serializeEntry(actor, row));
 };
 
 const loadBookings: RowLoader = (context, ids) =>

@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Row, Stack } from '@/components/ui';
+import { useIsWideLayout } from '@/theme';
+
+/** Side by side in the wide layout; on phones `side` follows `main`. */
+export function HomeColumns({ main, side }: { main: ReactNode; side: ReactNode }): ReactElement {
+  if (!useIsWideLayout()) {
+    return (
+      <>
+        {main}
+        {side}
+      </>
+    );
+  }
+  return (
+    <Row gap="xl" align="flex-start">
+      <Stack style={{ flex: 3 }}>{main}</Stack>
+      <Stack style={{ flex: 2 }}>{side}</Stack>
+    </Row>
+  );
+}
