@@ -11,6 +11,7 @@ import { getCachePrefix } from './storageKeys';
 const FORMAT_VERSION = 1;
 const DEFAULT_BUCKET_COUNT = 64;
 const SALE_BUCKET_COUNT = 256;
+const CONCURRENT_WRITE_COUNT = 16;
 const LOCK_NAME = 'localCopy';
 
 export interface PulledChange extends RecordChange {
@@ -140,12 +141,21 @@ export class LocalCopy {
   }
 
   private async write(bucketNames: Iterable<string>, position: CopyPosition): Promise<void> {
-    // One at a time, so that a sale's write never waits behind a whole copy.
-    for (const bucketName of Array.from(bucketNames)) {
-      const records = Array.from(this.buckets.get(bucketName)?.values() ?? []);
-      await writeJson(this.storage, this.bucketPrefix + bucketName, records);
+    // In small groups, so that a sale's write never waits behind a whole copy.
+    const unwrittenNames = Array.from(bucketNames);
+    while (unwrittenNames.length > 0) {
+      const group = unwrittenNames.splice(0, CONCURRENT_WRITE_COUNT);
+      const writes = group.map((bucketName) => this.writeBucket(bucketName));
+      // Every write must end while the lock is held, even if one fails.
+      await Promise.allSettled(writes);
+      await Promise.all(writes);
     }
     // Position last: after an interruption the old cursor pulls the same changes again.
     await writeJson(this.storage, this.positionKey, { ...position, formatVersion: FORMAT_VERSION });
+  }
+
+  private writeBucket(bucketName: string): Promise<void> {
+    const records = Array.from(this.buckets.get(bucketName)?.values() ?? []);
+    return writeJson(this.storage, this.bucketPrefix + bucketName, records);
   }
 }

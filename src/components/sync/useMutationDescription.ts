@@ -1,32 +1,11 @@
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import type { IconName } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { useRecordView } from '@/sync/hooks';
 
-const optionalText = z.string().optional().catch(undefined);
-const optionalNumber = z.number().optional().catch(undefined);
-
-/** The fields that help users recognise a write. A rejected payload may be malformed. */
-const payloadSummary = z
-  .object({
-    id: optionalText,
-    petId: optionalText,
-    number: optionalText,
-    name: optionalText,
-    note: optionalText,
-    text: optionalText,
-    diagnosis: optionalText,
-    total: optionalNumber,
-    amount: optionalNumber,
-    lines: z
-      .array(z.object({ itemId: z.string(), qty: z.number(), price: z.number() }))
-      .optional()
-      .catch(undefined),
-  })
-  .catch({});
+import { summarizePayload } from './payloadSummary';
 
 const ICONS_BY_SUBJECT: Record<string, IconName> = {
   sale: 'receipt-outline',
@@ -61,17 +40,17 @@ export function useMutationDescription({
   const { t } = useTranslation();
   const format = useFormat();
   const view = useRecordView();
-  const summary = payloadSummary.parse(payload);
+  const summary = summarizePayload(payload);
 
   const id = summary.id ?? '';
-  const petId = summary.petId ?? view.get('booking', id)?.petId ?? view.get('visit', id)?.petId;
+  const bookingOrVisit = view.get('booking', id) ?? view.get('visit', summary.visitId ?? id);
+  const petId = summary.petId ?? bookingOrVisit?.petId;
   const namedRecord = view.get('pet', petId ?? id) ?? view.get('customer', id);
-  const subject = summary.number ?? summary.name ?? namedRecord?.name;
+  const subject = summary.label ?? namedRecord?.name;
   const typeKey = `sync.mutationTypes.${type.replaceAll('.', '_')}` as ParseKeys;
   const typeName = t([typeKey, 'sync.otherMutation']);
   const time = format.dateTime(createdAt);
-  const amount = summary.total ?? summary.amount;
-  const lineTexts = (summary.lines ?? []).map(({ itemId, qty, price }) => {
+  const lineTexts = summary.lines.map(({ itemId, qty, price }) => {
     const name = (view.get('item', itemId) ?? view.get('room', itemId))?.name;
     return `${format.quantity(qty)} × ${name ?? t('sync.unknownItem')} · ${format.money(price)}`;
   });
@@ -80,9 +59,7 @@ export function useMutationDescription({
     title: subject ?? typeName,
     caption: subject ? `${typeName} · ${time}` : time,
     icon: ICONS_BY_SUBJECT[type.split('.')[0] ?? ''] ?? 'document-text-outline',
-    amount: amount === undefined ? undefined : format.money(amount),
-    details: [...lineTexts, summary.diagnosis, summary.text, summary.note].flatMap(
-      (text) => text || [],
-    ),
+    amount: summary.amount === undefined ? undefined : format.money(summary.amount),
+    details: [...lineTexts, ...summary.texts],
   };
 }
