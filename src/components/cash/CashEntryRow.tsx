@@ -13,7 +13,7 @@ export function CashEntryRow({ entry }: { entry: CashEntry }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const isPending = useIsPending(entry.id);
+  const isPending = useIsPending(entry.transferId ?? entry.id);
   const details = [
     format.date(entry.businessDate, 'dayMonth'),
     t(`common.accounts.${entry.account}`),

@@ -9,21 +9,20 @@ import { useRecord } from '@/sync/hooks';
 
 import { DifferenceBadge } from './DifferenceBadge';
 import { useShiftActivity } from './useShiftActivity';
+import { useShiftPeriod } from './useShiftPeriod';
 
 export function ShiftRow({ shift }: { shift: Shift }): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const name = useRecord('staff', shift.staffId)?.name ?? '';
   const { salesTotal, difference } = summarizeShift(useShiftActivity(shift));
-  const hours = [shift.openedAt, shift.closedAt]
-    .flatMap((time) => (time ? format.time(time) : []))
-    .join('–');
+  const period = useShiftPeriod(shift);
 
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={`${format.date(shift.openedAt, 'weekdayDayMonth')}, ${hours}`}
+      subtitle={period}
       value={format.amount(salesTotal)}
       trailing={<DifferenceBadge difference={difference} />}
       chevron={false}

@@ -11,6 +11,7 @@ import { useRecord } from '@/sync/hooks';
 import { CashEntryRow } from './CashEntryRow';
 import { DifferenceBadge } from './DifferenceBadge';
 import { ShiftFollowUp } from './ShiftFollowUp';
+import { useShiftPeriod } from './useShiftPeriod';
 
 export function ShiftView({ activity }: { activity: ShiftActivity }): ReactElement {
   const { t } = useTranslation();
@@ -21,9 +22,7 @@ export function ShiftView({ activity }: { activity: ShiftActivity }): ReactEleme
   const name = useRecord('staff', shift.staffId)?.name ?? '';
   const branch = useRecord('branch', shift.branchId);
   const summary = summarizeShift(activity);
-  const period = [shift.openedAt, shift.closedAt]
-    .flatMap((time) => (time ? format.dateTime(time) : []))
-    .join(' – ');
+  const period = useShiftPeriod(shift);
   // The cashier counts before seeing what the drawer should hold.
   const showsTakings = shift.closedAt !== null || can('manageCash');
 

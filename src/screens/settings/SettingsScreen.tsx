@@ -2,11 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DownloadSheet } from '@/components/download/DownloadSheet';
+import { useDownload } from '@/components/download/useDownload';
 import { LanguageField } from '@/components/settings/LanguageField';
 import { ListCard, ListRow, Screen, SectionHeader } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
+
+const ALL_DATA_FILE = {
+  path: '/business/export',
+  fileName: 'pawtally-all-data.zip',
+  mimeType: 'application/zip',
+};
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -14,6 +22,7 @@ export function SettingsScreen(): ReactElement {
   const { navigate } = useNavigation();
   const { business, branches } = useSession();
   const { billing } = useServices();
+  const download = useDownload();
   const taxSummary = t(business.pricesIncludeTax ? 'settings.tax.included' : 'settings.tax.added', {
     rate: format.quantity(business.taxRate),
   });
@@ -64,10 +73,17 @@ export function SettingsScreen(): ReactElement {
           subtitle={t('settings.log.summary')}
           onPress={() => navigate('ChangeLog')}
         />
+        <ListRow
+          icon="download-outline"
+          title={t('settings.export.title')}
+          subtitle={t('settings.export.summary')}
+          onPress={() => download.start(ALL_DATA_FILE)}
+        />
       </ListCard>
 
       <SectionHeader title={t('settings.sections.device')} />
       <LanguageField />
+      <DownloadSheet download={download} />
     </Screen>
   );
 }

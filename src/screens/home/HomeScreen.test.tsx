@@ -1,0 +1,49 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildRecord, TEST_TODAY } from '@test/records';
+import { renderScreen } from '@test/renderScreen';
+
+import { HomeScreen } from './HomeScreen';
+
+const buildSale = (fields) => buildRecord('sale', { businessDate: TEST_TODAY, ...fields });
+
+it("nets today's voids out of the total and the count", async () => {
+  const sale = [
+    buildSale({ total: 80_000 }),
+    buildSale({ total: 60_000, status: 'voided' }),
+    buildSale({ total: -60_000, kind: 'void' }),
+  ];
+
+  await renderScreen(<HomeScreen />, { records: { sale } });
+
+  expect(screen.getByLabelText('Sales today')).toHaveTextContent(/Rp\s80,0001 transaction/);
+});
+
+it('ticks off a set-up step when its record exists', async () => {
+  await renderScreen(<HomeScreen />, { records: { item: [buildRecord('item')] } });
+
+  expect(screen.getByText('1 of 5 done')).toBeOnTheScreen();
+});
+
+it('leads from a flagged sale to the flagged transactions', async () => {
+  const { navigation } = await renderScreen(<HomeScreen />, {
+    records: { sale: [buildSale({ flags: ['replaced_price'] })] },
+  });
+
+  fireEvent.press(screen.getByText('1 flagged sale'));
+
+  expect(navigation.actions).toMatchObject([
+    { payload: { name: 'Transactions', params: { status: 'flagged' } } },
+  ]);
+});
+
+it.each([
+  ['doctor', 'Inpatients'],
+  ['groomer', 'Hotel today'],
+  ['inventory', 'Stock value, at cost'],
+])("shows the %s's own day and no sales", async (role, expectedText) => {
+  await renderScreen(<HomeScreen />, { role });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByText('Sales today')).not.toBeOnTheScreen();
+});
