@@ -5,7 +5,15 @@ import { expect, test, type Locator, type Page } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { createBranch, createBusiness, createItem, inviteStaff, pushMutation, receiveStock, type TestBusiness } from './support/api';
+import {
+  createBranch,
+  createBusiness,
+  createItem,
+  inviteStaff,
+  pushMutation,
+  receiveStock,
+  type TestBusiness,
+} from './support/api';
 import { createClinic, finishVisit, openWalkIn } from './support/clinic';
 import { signIn } from './support/signIn';
 
@@ -35,7 +43,14 @@ async function createShopWithSales(): Promise<TestBusiness> {
   ];
   for (const sale of sales) {
     await receiveStock(business, { itemId, qty: 5, totalCost: 300_000, branchId: sale.branchId });
-    await pushMutation(business.owner, 'sale.complete', { id: randomUUID(), taxRate: 11, pricesIncludeTax: false, roundingIncrement: 1, orderDiscount: 0, ...sale });
+    await pushMutation(business.owner, 'sale.complete', {
+      id: randomUUID(),
+      taxRate: 11,
+      pricesIncludeTax: false,
+      roundingIncrement: 1,
+      orderDiscount: 0,
+      ...sale,
+    });
   }
   return business;
 }
@@ -59,7 +74,10 @@ async function downloadZip(page: Page, buttonName: string) {
   const downloadEvent = page.waitForEvent('download');
   await page.getByRole('button', { name: buttonName, exact: true }).click();
   const download = await downloadEvent;
-  return { fileName: download.suggestedFilename(), files: unzipSync(await readFile(await download.path())) };
+  return {
+    fileName: download.suggestedFilename(),
+    files: unzipSync(await readFile(await download.path())),
+  };
 }
 
 function parseSummary(bytes: Uint8Array = new Uint8Array()): Record<string, string> {
@@ -67,7 +85,9 @@ function parseSummary(bytes: Uint8Array = new Uint8Array()): Record<string, stri
   return Object.fromEntries(rows);
 }
 
-test('acceptance check 3: the sales report shows both methods of a split payment', async ({ page }) => {
+test('acceptance check 3: the sales report shows both methods of a split payment', async ({
+  page,
+}) => {
   await openAsOwner(page, await createShopWithSales(), 'reports/sales');
 
   await page.getByRole('radio', { name: 'Method' }).click();
@@ -76,7 +96,9 @@ test('acceptance check 3: the sales report shows both methods of a split payment
   await expect(page.getByRole('button', { name: 'Debit card' })).toContainText('110,900');
 });
 
-test("acceptance check 10: the sales report's total for all branches is the sum of both", async ({ page }) => {
+test("acceptance check 10: the sales report's total for all branches is the sum of both", async ({
+  page,
+}) => {
   await openAsOwner(page, await createShopWithSales(), 'reports/sales');
 
   await chooseFilter(page, 'Branch', 'Kemang');
@@ -87,7 +109,9 @@ test("acceptance check 10: the sales report's total for all branches is the sum 
   await expect(getHeadline(page)).toContainText('Rp 490,000');
 });
 
-test("acceptance check 12: a month's sales download as a ZIP whose totals equal the screen", async ({ page }) => {
+test("acceptance check 12: a month's sales download as a ZIP whose totals equal the screen", async ({
+  page,
+}) => {
   await openAsOwner(page, await createShopWithSales(), 'reports/sales?view=statement');
 
   const { fileName, files } = await downloadZip(page, 'Download');

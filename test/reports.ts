@@ -28,7 +28,9 @@ const SALES_TOTALS: Schemas['SalesTotals'] = {
 };
 
 /** Net sales of 1,000,000 against 800,000, without costs, as a cashier gets them. */
-export function buildSalesReport(overrides: Partial<Schemas['SalesReport']> = {}): Schemas['SalesReport'] {
+export function buildSalesReport(
+  overrides: Partial<Schemas['SalesReport']> = {},
+): Schemas['SalesReport'] {
   const rows = overrides.rows ?? [
     { key: 'shop', label: 'shop', netSales: 700_000, total: 777_000, comparisonValue: 700_000 },
     { key: 'clinic', label: 'clinic', netSales: 300_000, total: 333_000, comparisonValue: 100_000 },
@@ -46,7 +48,15 @@ export function buildSalesReport(overrides: Partial<Schemas['SalesReport']> = {}
 
 export const SALES_MOVERS: Schemas['SalesMovers'] = {
   ...PERIODS,
-  risers: [{ key: 'clinic', label: 'clinic', netSales: 300_000, comparisonValue: 100_000, change: 200_000 }],
+  risers: [
+    {
+      key: 'clinic',
+      label: 'clinic',
+      netSales: 300_000,
+      comparisonValue: 100_000,
+      change: 200_000,
+    },
+  ],
   fallers: [],
 };
 
@@ -63,7 +73,9 @@ export const FEE_TOTALS: Schemas['DoctorFeeTotals'] = {
   serviceCount: 1,
 };
 
-export function buildDoctorStatement(overrides: Partial<Schemas['DoctorStatement']> = {}): Schemas['DoctorStatement'] {
+export function buildDoctorStatement(
+  overrides: Partial<Schemas['DoctorStatement']> = {},
+): Schemas['DoctorStatement'] {
   const entry: Schemas['DoctorStatementEntry'] = {
     id: 'fee-1',
     kind: 'accrual',
@@ -80,7 +92,13 @@ export function buildDoctorStatement(overrides: Partial<Schemas['DoctorStatement
     note: '',
     amount: 40_000,
   };
-  return { doctorName: 'Dr Sari', totals: FEE_TOTALS, entryCount: 1, entries: [entry], ...overrides };
+  return {
+    doctorName: 'Dr Sari',
+    totals: FEE_TOTALS,
+    entryCount: 1,
+    entries: [entry],
+    ...overrides,
+  };
 }
 
 const OVERVIEW_TOTALS = {

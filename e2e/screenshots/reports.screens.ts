@@ -68,7 +68,7 @@ test.describe('as the Owner', () => {
     await captureLoaded(page, 'losses');
     await page.goto('./reports/reconciliation');
     await captureLoaded(page, 'reconciliation');
-    await page.goto('./reports/checks/unbilledCharges');
+    await page.goto('./reports/checks/flaggedSales');
     await captureLoaded(page, 'check-failures');
   });
 

@@ -13,6 +13,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { FigureValues } from '@/reports/figures';
+import { useFilterStore } from '@/reports/filterStore';
 
 import { useApi } from './ApiContext';
 import { readData, type ApiClient } from './client';
@@ -72,12 +73,16 @@ const meta = { refreshOn: ['sale', 'cashEntry', 'shift', 'charge', 'stock'] } as
 
 /** Keeps the earlier result while the next loads, and pauses while another screen covers it. */
 function useReportQuery<Data>(
-  queryKey: unknown[],
+  resource: string,
+  query: ReportScope,
   fetchData: (api: ApiClient, signal: AbortSignal) => Promise<Data>,
 ): PersistedQueryResult<Data> {
   const api = useApi();
+  const period = useFilterStore((filters) => filters.period);
   return usePersistedQuery<Data>({
-    queryKey: ['reports', ...queryKey],
+    queryKey: ['reports', resource, query],
+    // Saved by preset instead of by dates, so that "This month" still has a result tomorrow.
+    savedResultKey: ['reports', resource, period, { ...query, from: null, to: null }],
     queryFn: ({ signal }) => fetchData(api, signal),
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
@@ -96,7 +101,7 @@ export function useReport<Name extends ReportName>(
 ): PersistedQueryResult<Reports[Name]> {
   const path: `/reports/${ReportName}` = `/reports/${name}`;
   const query = { ...reportQuery, limit: 1 };
-  return useReportQuery([name, query], async (api, signal) => {
+  return useReportQuery(name, query, async (api, signal) => {
     const report = await readData(api.GET(path, { params: { query }, signal }));
     return report as Reports[Name];
   });
@@ -108,7 +113,7 @@ export function useReport<Name extends ReportName>(
 export function useReportRows(name: ReportName, query: RowQuery): PersistedQueryResult<RowPage> {
   const path =
     query.groupBy === 'shifts' ? '/reports/cashflow/shifts' : (`/reports/${name}` as const);
-  return useReportQuery([name, 'rows', query], async (api, signal) => {
+  return useReportQuery(`${name}/rows`, query, async (api, signal) => {
     const request = api.GET(path, { params: { query: query as ReportScope }, signal });
     const { rowCount, rows } = await readData<RowPage>(request);
     return { rowCount, rows };
@@ -135,7 +140,7 @@ export function useReportRecords(
 }
 
 export function useOverview(query: ReportQuery): PersistedQueryResult<Schemas['OverviewReport']> {
-  return useReportQuery(['overview', query], (api, signal) =>
+  return useReportQuery('overview', query, (api, signal) =>
     readData(api.GET('/reports/overview', { params: { query }, signal })),
   );
 }
@@ -143,7 +148,7 @@ export function useOverview(query: ReportQuery): PersistedQueryResult<Schemas['O
 export function useSalesMovers(
   query: ReportQuery & { groupBy: MoverBreakdown },
 ): PersistedQueryResult<Schemas['SalesMovers']> {
-  return useReportQuery(['movers', query], (api, signal) =>
+  return useReportQuery('movers', query, (api, signal) =>
     readData(api.GET('/reports/sales/movers', { params: { query }, signal })),
   );
 }
@@ -154,7 +159,7 @@ export function useReconciliation(
   report?: ReportName,
 ): PersistedQueryResult<Schemas['Reconciliation']> {
   const query = { from, to, branch, report };
-  return useReportQuery(['reconciliation', query], (api, signal) =>
+  return useReportQuery('reconciliation', query, (api, signal) =>
     readData(api.GET('/reports/reconciliation', { params: { query }, signal })),
   );
 }
@@ -178,8 +183,8 @@ export function useCheckFailures(
 /** Loads every entry, because a printed statement must add up to its totals. */
 export function useDoctorStatement(
   query: ReportScope & { doctorId: string },
-): PersistedQueryResult<Schemas['DoctorStatement']> {
-  return useReportQuery(['statement', query], async (api, signal) => {
+): PersistedQueryResult<Schemas['DoctorStatement'] & { period: Period }> {
+  return useReportQuery('statement', query, async (api, signal) => {
     function fetchPage(offset: number): Promise<Schemas['DoctorStatement']> {
       const params = { query: { ...query, offset, limit: STATEMENT_PAGE_SIZE } };
       return readData(api.GET('/reports/doctor-fees/statement', { params, signal }));
@@ -193,7 +198,7 @@ export function useDoctorStatement(
     ) {
       statement.entries.push(...(await fetchPage(offset)).entries);
     }
-    return statement;
+    return { ...statement, period: { from: query.from, to: query.to } };
   });
 }
 

@@ -9,6 +9,8 @@ interface PersistedQueryOptions<Data> extends Pick<
   'meta' | 'enabled' | 'placeholderData'
 > {
   queryKey: QueryKey;
+  /** Queries that share it show each other's saved result. The default is `queryKey`. */
+  savedResultKey?: QueryKey;
   queryFn: (context: { signal: AbortSignal }) => Promise<Data>;
 }
 
@@ -29,7 +31,7 @@ export function usePersistedQuery<Data>(
   options: PersistedQueryOptions<Data>,
 ): PersistedQueryResult<Data> {
   const engine = useSyncEngine();
-  const resultKey = hashKey(options.queryKey);
+  const resultKey = hashKey(options.savedResultKey ?? options.queryKey);
 
   const liveQuery = useQuery({
     ...options,

@@ -19,5 +19,7 @@ it.each([
 ])('names the comparison of December 2026 with %s to %s as %s', (from, to, expectedLabel) => {
   const period = { from: '2026-12-01', to: '2026-12-31' };
 
-  expect(formatComparisonPeriod(format, { period, comparisonPeriod: { from, to } })).toBe(expectedLabel);
+  expect(formatComparisonPeriod(format, { period, comparisonPeriod: { from, to } })).toBe(
+    expectedLabel,
+  );
 });

@@ -1,5 +1,5 @@
 import { worksInBranch } from '@domain/permissions';
-import { getPresetPeriod } from '@domain/reports/periods';
+import { getPresetPeriod, type PeriodPreset } from '@domain/reports/periods';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,6 +32,12 @@ export function useBranchName(): (branch: string | null | undefined) => string {
     if (branch !== 'all') return branches.find(({ id }) => id === branch)?.name ?? '';
     return branches.length === 1 ? (branches[0]?.name ?? '') : t('common.allBranches');
   };
+}
+
+/** The preset that names the chosen period. Null where its month or its dates name it better. */
+export function useNamingPreset(): PeriodPreset | null {
+  const period = useFilterStore((filters) => filters.period);
+  return typeof period === 'string' && period !== 'lastMonth' ? period : null;
 }
 
 /** The chosen filters as dates. A stored branch that this user may not see becomes `all`. */

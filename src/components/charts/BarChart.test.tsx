@@ -22,7 +22,9 @@ function renderChart() {
 }
 
 it('summarises the series for screen readers', () => {
-  expect(renderChart()).toHaveAccessibleName('Profit. Highest: Tue, 30. Lowest: Wed, -5. Latest: Wed, -5.');
+  expect(renderChart()).toHaveAccessibleName(
+    'Profit. Highest: Tue, 30. Lowest: Wed, -5. Latest: Wed, -5.',
+  );
 });
 
 it('shows the highest value at first', () => {

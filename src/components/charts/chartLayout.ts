@@ -31,7 +31,9 @@ export function createValueAxis(values: readonly number[], top: number, bottom: 
     return { scale: scaleLinear([min, min + 1], [bottom, top]), ticks: [min] };
   }
   const tickCount = Math.max(2, Math.round((bottom - top) / PIXELS_PER_TICK));
-  const scale = scaleLinear([min, max], [bottom, top]).nice(tickCount);
+  const scale = scaleLinear([min, max], [bottom, top]);
+  // An axis without zero is widened to round values, so that it has ticks at both ends.
+  if (min > 0 || max < 0) scale.nice(tickCount);
   return { scale, ticks: scale.ticks(tickCount) };
 }
 

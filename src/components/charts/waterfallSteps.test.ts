@@ -8,5 +8,10 @@ it('starts each change where the last ended, also below zero, and totals at zero
     { label: 'Closing', value: -50, isTotal: true },
   ]);
 
-  expect(bars.map(({ start, end }) => [start, end])).toEqual([[0, 100], [100, 150], [150, -50], [0, -50]]);
+  expect(bars.map(({ start, end }) => [start, end])).toEqual([
+    [0, 100],
+    [100, 150],
+    [150, -50],
+    [0, -50],
+  ]);
 });

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FilterPill, ScrollRow, SelectPill } from '@/components/ui';
 import { useFormat } from '@/i18n';
-import { setReportFilters, useFilterStore } from '@/reports/filterStore';
+import { setReportFilters } from '@/reports/filterStore';
 import { formatPeriod } from '@/reports/periodLabels';
-import { useReportBranches, useReportFilters } from '@/reports/useReportFilters';
+import { useNamingPreset, useReportBranches, useReportFilters } from '@/reports/useReportFilters';
 
 import { PeriodSheet } from './PeriodSheet';
 
@@ -15,13 +15,10 @@ export function FilterBar({ hasComparison = true }: { hasComparison?: boolean })
   const format = useFormat();
   const query = useReportFilters();
   const branches = useReportBranches();
-  const selection = useFilterStore((filters) => filters.period);
+  const preset = useNamingPreset();
   const [isPeriodOpen, setIsPeriodOpen] = useState(false);
 
-  const isNamedByPreset = typeof selection === 'string' && selection !== 'lastMonth';
-  const periodLabel = isNamedByPreset
-    ? t(`reports.presets.${selection}`)
-    : formatPeriod(format, query);
+  const periodLabel = preset ? t(`reports.presets.${preset}`) : formatPeriod(format, query);
 
   return (
     <>

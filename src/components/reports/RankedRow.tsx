@@ -12,7 +12,7 @@ interface RankedRowProps {
   value: string;
   valueTone?: TextTone;
   /** From 0 to 1. */
-  barValue: number;
+  barValue?: number;
   barTone?: Tone;
   /** Drawn after the bar, in a column of fixed width so that the bars stay comparable. */
   change?: ReactElement;
@@ -53,12 +53,14 @@ export function RankedRow({
           {caption}
         </Text>
       ) : null}
-      <Row>
-        <View style={styles.bar}>
-          <ProgressBar value={barValue} tone={barTone} />
-        </View>
-        {change && <View style={styles.change}>{change}</View>}
-      </Row>
+      {barValue !== undefined && (
+        <Row>
+          <View style={styles.bar}>
+            <ProgressBar value={barValue} tone={barTone} />
+          </View>
+          {change && <View style={styles.change}>{change}</View>}
+        </Row>
+      )}
     </>
   );
 

@@ -1,11 +1,12 @@
+import { ROUNDING_KEY } from '@domain/reports/definitions';
 import { calculatePercent } from '@domain/reports/ratios';
 import type { ReactElement } from 'react';
 
 import type { ReportRow } from '@/api/reports';
-import { ListCard } from '@/components/ui';
+import { ListCard, ListRow } from '@/components/ui';
 import type { BreakdownDefinition, Wording } from '@/reports/definition';
 import { FIGURES, formatFigure, type FigureName, type FigureValues } from '@/reports/figures';
-import { getRowLabel } from '@/reports/rowLabels';
+import { findEnumValue, getRowLabel } from '@/reports/rowLabels';
 
 import { RankedRow } from './RankedRow';
 import { RowChange } from './RowChange';
@@ -20,6 +21,17 @@ export interface RowListProps {
   wording: Wording;
   getRowLink: (row: ReportRow) => (() => void) | undefined;
 }
+
+/** These read "51 sold" instead of "Sold 51". */
+const COUNTED_FIGURES = [
+  'qty',
+  'transactionCount',
+  'serviceCount',
+  'voidCount',
+  'refundCount',
+  'closingQty',
+  'daysOfCover',
+] as const;
 
 export function RankedRows({
   breakdown,
@@ -45,18 +57,39 @@ export function RankedRows({
     return share === null ? undefined : format.percent(share, { maxDecimals: share < 10 ? 1 : 0 });
   }
 
+  function formatCaptionFigure(captionFigure: FigureName, value: number): string {
+    const valueText = formatFigure(format, captionFigure, value, { hasSymbol: false });
+    const countedFigure = findEnumValue(COUNTED_FIGURES, captionFigure);
+    return countedFigure
+      ? t(`reports.counts.${countedFigure}`, { count: value, countText: valueText })
+      : `${t(`reports.figures.${captionFigure}`)}\u00A0${valueText}`;
+  }
+
   function formatCaption(row: ReportRow): string {
     const figureTexts = captionFigures
       .filter((captionFigure) => typeof row[captionFigure] === 'number')
-      .map((captionFigure) => {
-        const value = formatFigure(format, captionFigure, row[captionFigure], { hasSymbol: false });
-        return `${t(`reports.figures.${captionFigure}`)}\u00A0${value}`;
-      });
-    return [breakdown.getDetail?.(row, wording), ...figureTexts].filter(Boolean).join(' · ');
+      .map((captionFigure) => formatCaptionFigure(captionFigure, row[captionFigure] ?? 0));
+    return [breakdown.getDetail?.(row, wording), figureTexts.join(' · ')]
+      .filter(Boolean)
+      .join('\n');
   }
 
   function renderRow(row: ReportRow): ReactElement {
+    if (row.key === ROUNDING_KEY) {
+      return (
+        <ListRow
+          key={row.key}
+          title={t('reports.figures.rounding')}
+          titleTone="muted"
+          subtitle={t('reports.rows.outsideNetSales')}
+          value={format.amount(row.rounding ?? 0, { signed: true })}
+          valueTone="muted"
+          onPress={getRowLink(row)}
+        />
+      );
+    }
     const value = row[figure] ?? 0;
+    const isBalanced = figure === 'difference' && value === 0;
     const tone = breakdown.getTone?.(row) ?? (unit === 'signedMoney' ? 'success' : 'brand');
     return (
       <RankedRow
@@ -64,9 +97,13 @@ export function RankedRows({
         label={getRowLabel(breakdown, row, wording)}
         share={formatShare(value)}
         caption={formatCaption(row)}
-        value={formatFigure(format, figure, row[figure], { hasSymbol: false })}
+        value={
+          isBalanced
+            ? t('reports.rows.balanced')
+            : formatFigure(format, figure, row[figure], { hasSymbol: false })
+        }
         valueTone={value < 0 ? 'error' : 'default'}
-        barValue={Math.abs(value) / largestSize}
+        barValue={isBalanced ? undefined : Math.abs(value) / largestSize}
         barTone={value < 0 ? 'error' : tone}
         change={hasChange ? <RowChange row={row} figure={figure} variant="caption" /> : undefined}
         onPress={getRowLink(row)}

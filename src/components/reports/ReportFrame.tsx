@@ -8,7 +8,7 @@ import { DownloadSheet } from '@/components/download/DownloadSheet';
 import { Button, IconButton, Screen, Stack } from '@/components/ui';
 import { useFormat } from '@/i18n';
 import { formatPeriod } from '@/reports/periodLabels';
-import { useReportFilters } from '@/reports/useReportFilters';
+import { useNamingPreset, useReportFilters } from '@/reports/useReportFilters';
 import { useIsWideLayout } from '@/theme';
 
 import { FilterBar } from './FilterBar';
@@ -37,12 +37,13 @@ export function ReportFrame({
   const queryClient = useQueryClient();
   const query = useReportFilters();
   const { download, startDownload } = useReportDownload(query);
+  const isNamedByPreset = useNamingPreset() !== null;
   const isMonthEnd = exportName === 'month-end';
 
   return (
     <Screen
       title={title}
-      subtitle={formatPeriod(format, query)}
+      subtitle={isNamedByPreset ? formatPeriod(format, query) : undefined}
       actions={
         exportName && (
           <IconButton

@@ -40,8 +40,10 @@ export function ReportShell<Name extends ReportName>({
   const { can } = useSession();
   const navigation = useNavigation<NavigationProp<AppParamList, ReportRoute>>();
   const { params } = useRoute<RouteProp<AppParamList, ReportRoute>>();
-  const query = useReportFilters();
-  const result = useReport(name, query);
+  const filters = useReportFilters();
+  const result = useReport(name, filters);
+  // A result saved on an earlier day covers other dates than its preset does today.
+  const query = result.savedAt ? { ...filters, ...result.data?.period } : filters;
   const openRecords = useOpenRecords(name, query);
   const [explainedFigure, setExplainedFigure] = useState<FigureName | null>(null);
   const { scrollRef, onViewsLayout, scrollToViews } = useViewScroll(params?.view !== undefined);

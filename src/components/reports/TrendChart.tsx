@@ -1,4 +1,5 @@
 import type { ReportName } from '@domain/reports/definitions';
+import type { Period } from '@domain/reports/periods';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,7 @@ import { BarChart, LineChart } from '@/components/charts';
 import { useFormat } from '@/i18n';
 import type { FigureName } from '@/reports/figures';
 import { formatBucket, formatComparisonPeriod } from '@/reports/periodLabels';
+import { accumulatePoints } from '@/reports/runningTotals';
 import { useIsWideLayout, type Tone } from '@/theme';
 
 import { useOpenRecords } from './useOpenRecords';
@@ -18,8 +20,8 @@ interface TrendChartProps {
   report: Reports[ReportName];
   scope: ReportScope;
   figure: FigureName;
-  /** A level is drawn as a line; a sum as bars that open their records. */
-  isLevel?: boolean;
+  /** `sums` are bars that open their records; `levels` and `runningTotal` are lines. */
+  kind?: 'sums' | 'levels' | 'runningTotal';
   tone?: Tone;
 }
 
@@ -28,21 +30,29 @@ export function TrendChart({
   report,
   scope,
   figure,
-  isLevel,
+  kind = 'sums',
   tone,
 }: TrendChartProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useIsWideLayout();
   const openRecords = useOpenRecords(name, scope);
-  const { interval, points } = report.trend;
+  const { interval } = report.trend;
+  const points =
+    kind === 'runningTotal' ? accumulatePoints(report.trend.points) : report.trend.points;
   const axisStyle = points.length > 12 ? 'shortMonthYear' : 'shortMonth';
+
+  function formatTitle(point: Period): string {
+    if (kind === 'sums') return formatBucket(format, point, interval);
+    const date = format.date(point.to);
+    return kind === 'levels' ? date : t('reports.records.upTo', { date });
+  }
 
   const chartProps = {
     label: t(`reports.figures.${figure}`),
     points: points.map((point) => ({
       label: format.date(point.from, interval === 'month' ? axisStyle : 'dayMonth'),
-      title: formatBucket(format, isLevel ? { from: point.to, to: point.to } : point, interval),
+      title: formatTitle(point),
       value: point.value,
       comparisonValue: point.comparisonValue,
     })),
@@ -58,8 +68,8 @@ export function TrendChart({
     if (point) openRecords({ figure, from: point.from, to: point.to });
   }
 
-  return isLevel ? (
-    <LineChart {...chartProps} />
+  return kind !== 'sums' ? (
+    <LineChart {...chartProps} includeZero={kind === 'runningTotal'} />
   ) : (
     <BarChart {...chartProps} onOpenPoint={openPoint} />
   );

@@ -1,12 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/theme';
 
+interface ScrollRowProps {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
 /** A horizontal scroller that extends through the gutter of a Screen or a Sheet. */
-export function ScrollRow({ children }: { children: ReactNode }): ReactElement {
+export function ScrollRow({ ref, children }: ScrollRowProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -73,7 +73,7 @@ export const checkMessages = {
     devicesSynced_other: 'All {{count}} devices have synced.',
     statuses: {
       passed: 'Everything adds up',
-      warning: 'The figures add up',
+      warning: 'Adds up, with things to review',
       failed: "Some figures don't add up",
     },
     groups: {

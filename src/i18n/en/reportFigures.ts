@@ -36,7 +36,7 @@ export const figureMessages = {
     sinceReversedFees: 'Since reversed',
     serviceCount: 'Services',
     openingValue: 'Opening value',
-    receivedValue: 'Received',
+    receivedValue: 'Goods received',
     soldValue: 'Goods sold',
     transferValue: 'Transfers',
     countValue: 'Count differences',

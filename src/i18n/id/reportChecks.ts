@@ -76,7 +76,7 @@ export const checkMessages: typeof en.checkMessages = {
     devicesSynced_other: '{{count}} perangkat sudah sinkron.',
     statuses: {
       passed: 'Semua cocok',
-      warning: 'Angkanya cocok',
+      warning: 'Cocok, ada yang perlu ditinjau',
       failed: 'Ada angka yang tidak cocok',
     },
     groups: {

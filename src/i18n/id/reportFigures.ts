@@ -38,7 +38,7 @@ export const figureMessages: typeof en.figureMessages = {
     sinceReversedFees: 'Kemudian dibatalkan',
     serviceCount: 'Layanan',
     openingValue: 'Nilai awal',
-    receivedValue: 'Diterima',
+    receivedValue: 'Barang diterima',
     soldValue: 'Barang terjual',
     transferValue: 'Transfer',
     countValue: 'Selisih stok opname',

@@ -21,7 +21,13 @@ function BalanceChart({ report, query }: PanelProps<'cashflow'>): ReactElement {
   return (
     <Card>
       <SectionHeader title={t('reports.figures.closingBalance')} />
-      <TrendChart isLevel name="cashflow" figure="closingBalance" report={report} scope={query} />
+      <TrendChart
+        kind="levels"
+        name="cashflow"
+        figure="closingBalance"
+        report={report}
+        scope={query}
+      />
     </Card>
   );
 }

@@ -30,7 +30,7 @@ export function DoctorCard({ row, query }: { row: ReportRow; query: ReportQuery 
     { figure: 'sinceReversedFees', value: row.sinceReversedFees ?? 0, color: tones.neutral.solid },
   ] as const;
 
-  const services = t('reports.fees.services', {
+  const services = t('reports.counts.serviceCount', {
     count: serviceCount,
     countText: format.quantity(serviceCount),
   });

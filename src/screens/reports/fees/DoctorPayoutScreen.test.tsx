@@ -33,7 +33,13 @@ it('pays what is owed today from the bank by default', async () => {
 
   await screen.findByText('Payout recorded');
   expect(listPayouts(server)).toMatchObject([
-    { doctorId: 'doctor-1', branchId: TEST_BRANCH_ID, account: 'bank', amount: 50_000, shiftId: null },
+    {
+      doctorId: 'doctor-1',
+      branchId: TEST_BRANCH_ID,
+      account: 'bank',
+      amount: 50_000,
+      shiftId: null,
+    },
   ]);
 });
 
@@ -42,7 +48,9 @@ it('warns about paying more than is owed', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Amount'), '60000');
 
-  expect(await screen.findByText('This is more than the Rp 50,000 owed at this branch.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This is more than the Rp 50,000 owed at this branch.'),
+  ).toBeOnTheScreen();
 });
 
 it('sends the same id again after a lost answer', async () => {

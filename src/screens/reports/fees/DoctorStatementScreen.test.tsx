@@ -26,7 +26,10 @@ it("opens a fee's charge", async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: /Consultation · Bruno/ }));
 
-  expect(navigation.actions.at(-1).payload).toMatchObject({ name: 'ChargeDetail', params: { chargeId: 'charge-1' } });
+  expect(navigation.actions.at(-1).payload).toMatchObject({
+    name: 'ChargeDetail',
+    params: { chargeId: 'charge-1' },
+  });
 });
 
 it('prints markup in a name as text', async () => {
@@ -35,5 +38,7 @@ it('prints markup in a name as text', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Print' }));
 
   await waitFor(() => expect(printDocument).toHaveBeenCalled());
-  expect(printDocument.mock.calls[0][0].html).toContain('<h1>Fee statement for &lt;b&gt;Sari&lt;/b&gt; &amp; Co</h1>');
+  expect(printDocument.mock.calls[0][0].html).toContain(
+    '<h1>Fee statement for &lt;b&gt;Sari&lt;/b&gt; &amp; Co</h1>',
+  );
 });

@@ -35,20 +35,20 @@ type Statement = Schemas['DoctorStatement'];
 
 export function DoctorStatementScreen({ route }: ScreenProps<'DoctorStatement'>): ReactElement {
   const { from, to, branch } = useReportFilters();
-  const wording = useWording({ from, to });
-  const { t, format, period, getBranchName } = wording;
   const { business } = useSession();
   const getRecordLink = useRecordLink();
   const result = useDoctorStatement({ from, to, branch, doctorId: route.params.doctorId });
   // An earlier period's entries must not appear, or print, under this period's heading.
   const statement = result.isPlaceholderData ? undefined : result.data;
+  const wording = useWording(statement?.period ?? { from, to });
+  const { t, format, period, getBranchName } = wording;
   const branchName = getBranchName(branch);
 
   function renderActions(data: Statement): ReactElement {
     const buildDocument = () => ({
       html: renderDoctorStatement(data, { businessName: business.name, branchName }, wording),
     });
-    const baseName = `${t('reports.fees.statementOf', { name: data.doctorName })} ${from} ${to}`;
+    const baseName = `${t('reports.fees.statementOf', { name: data.doctorName })} ${period.from} ${period.to}`;
     return (
       <Row>
         <Button

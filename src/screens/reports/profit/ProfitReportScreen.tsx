@@ -18,7 +18,13 @@ function ProfitHeadline({ report, query, onExplain }: PanelProps<'profit'>): Rea
   return (
     <Card grow>
       <HeadlineFigure figure="netProfit" report={report} sentence={sentence} onPress={onExplain} />
-      <TrendChart name="profit" figure="netProfit" report={report} scope={query} />
+      <TrendChart
+        kind="runningTotal"
+        name="profit"
+        figure="netProfit"
+        report={report}
+        scope={query}
+      />
     </Card>
   );
 }

@@ -54,7 +54,9 @@ describe('headline', () => {
   it('names the department that moved sales most', async () => {
     await renderReport();
 
-    expect(await screen.findByText('Clinic added the most: Rp 200K more than 1–16 Feb.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Clinic added the most: Rp 200K more than 1–16 Feb.'),
+    ).toBeOnTheScreen();
   });
 
   it('shows no percentage on a zero base', async () => {
@@ -84,7 +86,13 @@ describe('breakdowns', () => {
 
     expect(navigation.actions.at(-1).payload).toMatchObject({
       name: 'ReportRecords',
-      params: { groupBy: 'department', rowKey: 'clinic', figure: 'netSales', from: '2026-03-01', to: '2026-03-16' },
+      params: {
+        groupBy: 'department',
+        rowKey: 'clinic',
+        figure: 'netSales',
+        from: '2026-03-01',
+        to: '2026-03-16',
+      },
     });
   });
 
@@ -94,7 +102,9 @@ describe('breakdowns', () => {
     await pressButton(/Highest first/);
 
     await screen.findByText('Lowest first');
-    await waitFor(() => expect(listQueries(server).at(-1)).toMatchObject({ sort: 'netSales', direction: 'asc' }));
+    await waitFor(() =>
+      expect(listQueries(server).at(-1)).toMatchObject({ sort: 'netSales', direction: 'asc' }),
+    );
   });
 
   it('says what was searched when nothing matches', async () => {
@@ -124,7 +134,9 @@ describe('filters', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Last month' }));
 
     await screen.findByRole('button', { name: 'Period: February 2026' });
-    await waitFor(() => expect(listQueries(server).at(-1)).toMatchObject({ from: '2026-02-01', to: '2026-02-28' }));
+    await waitFor(() =>
+      expect(listQueries(server).at(-1)).toMatchObject({ from: '2026-02-01', to: '2026-02-28' }),
+    );
   });
 
   it('ignores a stored branch that the user cannot see', async () => {
@@ -166,14 +178,18 @@ describe('states', () => {
     await screen.findByText("Couldn't load this");
     await act(async () => setReportFilters({ period: 'thisMonth' }));
 
-    expect(await screen.findByText("You're offline. These figures are from 16 Mar 2026, 10:00.")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("You're offline. These figures are from 16 Mar 2026, 10:00."),
+    ).toBeOnTheScreen();
     expect(screen.getByText('Rp 1,000,000')).toBeOnTheScreen();
   });
 
   it('says that the figures match the receipts', async () => {
     await renderReport();
 
-    expect(await screen.findByText('Matches 1,626 receipts. All 7 devices have synced.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Matches 1,626 receipts. All 7 devices have synced.'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -205,6 +221,8 @@ describe('download', () => {
 
     await pressButton('Download');
 
-    expect(await screen.findByText(/didn't arrive in full, so nothing was saved/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/didn't arrive in full, so nothing was saved/),
+    ).toBeOnTheScreen();
   });
 });

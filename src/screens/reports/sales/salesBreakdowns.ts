@@ -19,6 +19,7 @@ const BY_LINE = {
     'netSales',
     'grossProfit',
     'marginPercent',
+    'total',
   ],
   mainFigure: 'netSales',
   comparedFigure: 'netSales',

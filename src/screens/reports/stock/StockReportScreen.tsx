@@ -25,7 +25,7 @@ function StockHeadline({ report, query, onExplain }: PanelProps<'stock'>): React
         sentence={describeStock(report, wording)}
         onPress={onExplain}
       />
-      <TrendChart isLevel name="stock" figure="closingValue" report={report} scope={query} />
+      <TrendChart kind="levels" name="stock" figure="closingValue" report={report} scope={query} />
     </Card>
   );
 }
