@@ -1,4 +1,4 @@
-import { isActiveBooking, isCalledOff } from '@domain/bookings/bookingStatus';
+import { isActiveBooking, isCancelledOrNoShow } from '@domain/bookings/bookingStatus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,7 @@ export function WorkloadCard({ bookings }: { bookings: Booking[] }): ReactElemen
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const plannedBookings = bookings.filter((booking) => !isCalledOff(booking));
+  const plannedBookings = bookings.filter((booking) => !isCancelledOrNoShow(booking));
   const remainingCount = plannedBookings.filter(isActiveBooking).length;
 
   return (

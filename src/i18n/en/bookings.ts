@@ -118,7 +118,7 @@ export const messages = {
     change: 'Change',
     paid: 'Paid',
     keep: 'Keep booking',
-    callOffMessage: 'The time or room is freed and nothing is charged. This cannot be undone.',
+    cancellationMessage: 'The time or room is freed and nothing is charged. This cannot be undone.',
     openVisit: 'Open visit',
     readyToBill: 'Ready to bill at the front desk',
     conflictMessage: 'Two devices took the same time or room. Move or cancel one of the bookings.',

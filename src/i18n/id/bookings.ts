@@ -121,7 +121,7 @@ export const messages: typeof en.messages = {
     change: 'Ubah',
     paid: 'Lunas',
     keep: 'Biarkan',
-    callOffMessage:
+    cancellationMessage:
       'Jam atau kamarnya dikosongkan dan tidak ada tagihan. Ini tidak bisa diurungkan.',
     openVisit: 'Buka kunjungan',
     readyToBill: 'Siap ditagih di kasir',

@@ -8,7 +8,7 @@ import {
   hasArrived,
   hasReachedStatus,
   isActiveBooking,
-  isCalledOff,
+  isCancelledOrNoShow,
 } from './bookingStatus';
 import { addMinutesToTime, getTimePart, joinDateAndTime } from './wallClock';
 
@@ -97,8 +97,8 @@ export function applyStatusChange(
   if (hasReachedStatus(booking, status)) return null;
 
   // A pet that was checked in offline is on the premises, whatever another desk recorded.
-  const isRevived = offlineCreated && status === 'checked_in' && isCalledOff(booking);
-  if (!isRevived) assertTransition(booking, status);
+  const isReinstated = offlineCreated && status === 'checked_in' && isCancelledOrNoShow(booking);
+  if (!isReinstated) assertTransition(booking, status);
 
   if (booking.type === 'hotel' && status === 'checked_in') {
     return { ...booking, status: 'in_service', start: now < booking.start ? now : booking.start };
@@ -111,5 +111,5 @@ export function applyStatusChange(
 
 /** True when a status change makes the booking hold a time or night that it may not have held. */
 export function needsConflictCheck(before: Booking, after: Booking): boolean {
-  return hasArrived(after) && (after.type === 'hotel' || isCalledOff(before));
+  return hasArrived(after) && (after.type === 'hotel' || isCancelledOrNoShow(before));
 }

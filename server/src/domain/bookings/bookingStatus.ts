@@ -30,8 +30,7 @@ export function hasArrived(booking: { status: BookingStatus }): boolean {
   return ARRIVED_STATUSES.includes(booking.status);
 }
 
-/** True for a booking that will never take place. */
-export function isCalledOff(booking: { status: BookingStatus }): boolean {
+export function isCancelledOrNoShow(booking: { status: BookingStatus }): boolean {
   return booking.status === 'cancelled' || booking.status === 'no_show';
 }
 

@@ -39,10 +39,13 @@ function createTimeScale({ visibleSpan, columns }: DayLayout, fontScale: number)
   const slotLengths = columns.flatMap(({ resource }) =>
     resource.hours.map(({ slotMin }) => slotMin),
   );
-  const thumbScale = Math.min(sizes.touchTarget / Math.min(...slotLengths), POINTS_PER_MINUTE.max);
+  const touchTargetScale = Math.min(
+    sizes.touchTarget / Math.min(...slotLengths),
+    POINTS_PER_MINUTE.max,
+  );
   const isRooms = columns.every(({ resource }) => resource.type === 'hotel');
   const baseScale = isRooms ? POINTS_PER_MINUTE.rooms : POINTS_PER_MINUTE.staff;
-  const scale = Math.max(baseScale * Math.max(fontScale, 1), thumbScale);
+  const scale = Math.max(baseScale * Math.max(fontScale, 1), touchTargetScale);
   const toY = (minute: number): number => (minute - visibleSpan.from) * scale;
   return {
     toY,
@@ -129,7 +132,8 @@ export function DayGrid(props: DayGridProps): ReactElement {
   const firstBlockMinute = Math.min(
     ...layout.columns.flatMap(({ blocks }) => blocks.map((block) => block.from)),
   );
-  const focusMinute = isNowVisible ? currentMinute - MINUTES_PER_HOUR : firstBlockMinute;
+  const previousHourMinute = (Math.floor(currentMinute / MINUTES_PER_HOUR) - 1) * MINUTES_PER_HOUR;
+  const focusMinute = isNowVisible ? previousHourMinute : firstBlockMinute;
 
   return (
     <ColumnBoard

@@ -1,4 +1,4 @@
-import { hasArrived, isCalledOff } from '@domain/bookings/bookingStatus';
+import { hasArrived, isCancelledOrNoShow } from '@domain/bookings/bookingStatus';
 import { joinDateAndTime, type Period } from '@domain/bookings/wallClock';
 import { addDaysToDate, getDatePart } from '@domain/dates';
 import type { RecordOf } from '@domain/records';
@@ -43,7 +43,7 @@ function listStayEntries(booking: Booking, roomId: string, today: string): Calen
 export function listBookingEntries(bookings: readonly Booking[], today: string): CalendarEntry[] {
   return bookings.flatMap((booking) => {
     const { id, staffId, roomId, start, end } = booking;
-    if (isCalledOff(booking)) return [];
+    if (isCancelledOrNoShow(booking)) return [];
     if (roomId) return listStayEntries(booking, roomId, today);
     return staffId ? [{ key: id, resourceId: staffId, start, end, source: { booking } }] : [];
   });

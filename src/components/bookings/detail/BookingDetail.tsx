@@ -12,7 +12,7 @@ import { BookingFacts } from './BookingFacts';
 import { BookingFooter } from './BookingFooter';
 import { BookingPetCard } from './BookingPetCard';
 import { BookingWarnings } from './BookingWarnings';
-import { CallOffButtons } from './CallOffButtons';
+import { CancellationButtons } from './CancellationButtons';
 
 interface BookingDetailProps {
   bookingId: string;
@@ -54,7 +54,7 @@ export function BookingDetail({ bookingId, onClose }: BookingDetailProps): React
       <BookingPetCard petId={booking.petId} />
       <BookingFacts booking={booking} />
       <BookingBill booking={booking} />
-      <CallOffButtons booking={booking} />
+      <CancellationButtons booking={booking} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ChipRow, DateField, Field, Grid, SectionHeader, TimeField } from '@/components/ui';
+import { Banner, ChipRow, DateField, Field, SectionHeader, TimeField } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
 import { useRecords } from '@/sync/hooks';
@@ -11,6 +11,7 @@ import { useRecords } from '@/sync/hooks';
 import { useWallClockNow } from '../bookingHooks';
 import { listBookableStaff } from '../calendar/calendarResources';
 import { DateStrip } from '../calendar/DateStrip';
+import { DateFieldPair } from './DateFieldPair';
 import { FreeTimeGrid } from './FreeTimeGrid';
 import type { BookingForm } from './useBookingForm';
 
@@ -58,7 +59,7 @@ export function AppointmentFields({ bookingForm }: { bookingForm: BookingForm })
           />
           <DateStrip value={draft.date} onChange={(date) => updateDraft({ date, time: null })} />
           {draft.staffId && <FreeTimeGrid bookingForm={bookingForm} />}
-          <Grid>
+          <DateFieldPair>
             <DateField
               label={t('common.date')}
               value={draft.date}
@@ -72,7 +73,7 @@ export function AppointmentFields({ bookingForm }: { bookingForm: BookingForm })
               warning={draft.time && booking.end <= now ? t('bookings.form.pastTime') : undefined}
               onChange={(time) => updateDraft({ time })}
             />
-          </Grid>
+          </DateFieldPair>
         </>
       )}
     </>

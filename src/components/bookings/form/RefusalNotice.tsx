@@ -23,12 +23,17 @@ function findAlternative(refusal: ApiError, search: AppointmentSearch): Period |
   if (refusal.code === 'outside_doctor_slots') return findNextFreePeriod(search);
   if (!refusal.code.startsWith('booking_conflict')) return null;
 
-  // The booking in the way may belong to another branch, and so be missing from the local copy.
+  // The conflicting booking may belong to another branch, and so be missing from the local copy.
   const toTime = (time: unknown): string =>
     joinDateAndTime(getDatePart(booking.start), String(time));
   const { startTime, endTime } = refusal.details;
-  const obstacle = { ...booking, id: 'obstacle', start: toTime(startTime), end: toTime(endTime) };
-  const bookings = [...schedule.bookings, obstacle];
+  const conflictingBooking = {
+    ...booking,
+    id: 'conflicting',
+    start: toTime(startTime),
+    end: toTime(endTime),
+  };
+  const bookings = [...schedule.bookings, conflictingBooking];
   return findNextFreePeriod({ ...search, schedule: { ...schedule, bookings } });
 }
 

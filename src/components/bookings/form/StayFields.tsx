@@ -14,7 +14,6 @@ import {
   Badge,
   DateField,
   Field,
-  Grid,
   Icon,
   ListCard,
   ListRow,
@@ -26,6 +25,7 @@ import { readSchedule } from '@/sync/localSchedule';
 
 import { compareByName } from '../bookingSelection';
 import { useScheduleView } from '../useScheduleView';
+import { DateFieldPair } from './DateFieldPair';
 import type { BookingForm } from './useBookingForm';
 
 function RoomChoices({ bookingForm }: { bookingForm: BookingForm }): ReactElement {
@@ -120,7 +120,7 @@ export function StayFields({ bookingForm }: { bookingForm: BookingForm }): React
 
   return (
     <>
-      <Grid>
+      <DateFieldPair>
         <DateField
           label={t('bookings.form.checkIn')}
           value={draft.date}
@@ -136,7 +136,7 @@ export function StayFields({ bookingForm }: { bookingForm: BookingForm }): React
           error={periodError ?? errors.endDate?.message}
           onChange={(endDate) => updateDraft({ endDate })}
         />
-      </Grid>
+      </DateFieldPair>
       {!periodError && <RoomChoices bookingForm={bookingForm} />}
     </>
   );

@@ -8,20 +8,22 @@ import { Button, Row, useConfirm } from '@/components/ui';
 import { useBookingText } from '../useBookingText';
 import { useStatusChange } from '../useStatusChange';
 
-const CALL_OFF_STATUSES = ['no_show', 'cancelled'] as const;
+const CANCELLATION_STATUSES = ['no_show', 'cancelled'] as const;
 
-export function CallOffButtons({ booking }: { booking: Booking }): ReactElement | null {
+export function CancellationButtons({ booking }: { booking: Booking }): ReactElement | null {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { petName } = useBookingText(booking);
   const changeStatus = useStatusChange(booking);
-  const statuses = CALL_OFF_STATUSES.filter((status) => listNextStatuses(booking).includes(status));
+  const statuses = CANCELLATION_STATUSES.filter((status) =>
+    listNextStatuses(booking).includes(status),
+  );
   if (statuses.length === 0) return null;
 
-  async function callOff(status: (typeof CALL_OFF_STATUSES)[number]): Promise<void> {
+  async function cancelBooking(status: (typeof CANCELLATION_STATUSES)[number]): Promise<void> {
     const isConfirmed = await confirm({
       title: t(`bookings.detail.${status}.title`, { petName }),
-      message: t('bookings.detail.callOffMessage'),
+      message: t('bookings.detail.cancellationMessage'),
       confirmLabel: t(`bookings.detail.${status}.confirm`),
       cancelLabel: t('bookings.detail.keep'),
       destructive: true,
@@ -37,7 +39,7 @@ export function CallOffButtons({ booking }: { booking: Booking }): ReactElement 
           flex
           variant="dangerGhost"
           label={t(`bookings.detail.${status}.action`)}
-          onPress={() => callOff(status)}
+          onPress={() => cancelBooking(status)}
         />
       ))}
     </Row>
