@@ -38,6 +38,7 @@ export function DoctorFeesScreen({ navigation, route }: ScreenProps<'DoctorFees'
     return (
       <ListRow
         leading={<ItemIcon item={service} />}
+        chevron={false}
         title={service.name}
         subtitle={format.money(service.price)}
         value={amount === undefined ? t('clinic.fees.none') : format.money(amount)}
@@ -55,7 +56,10 @@ export function DoctorFeesScreen({ navigation, route }: ScreenProps<'DoctorFees'
           icon="people-outline"
           title={t('clinic.fees.noDoctorsTitle')}
           message={t('clinic.fees.noDoctorsMessage')}
-          action={{ label: t('clinic.fees.openStaff'), onPress: () => navigation.navigate('Staff') }}
+          action={{
+            label: t('clinic.fees.openStaff'),
+            onPress: () => navigation.navigate('Staff'),
+          }}
         />
       </Screen>
     );
@@ -79,7 +83,9 @@ export function DoctorFeesScreen({ navigation, route }: ScreenProps<'DoctorFees'
           <Button
             variant="secondary"
             label={t('clinic.fees.applyToAll')}
-            onPress={() => editFees(t('clinic.fees.allTitle', { name: doctor.label }), clinicServices)}
+            onPress={() =>
+              editFees(t('clinic.fees.allTitle', { name: doctor.label }), clinicServices)
+            }
           />
         )
       }
@@ -94,7 +100,10 @@ export function DoctorFeesScreen({ navigation, route }: ScreenProps<'DoctorFees'
             icon="medkit-outline"
             title={t('clinic.fees.noServicesTitle')}
             message={t('clinic.fees.noServicesMessage')}
-            action={{ label: t('clinic.fees.addService'), onPress: () => navigation.navigate('ItemForm', { type: 'service' }) }}
+            action={{
+              label: t('clinic.fees.addService'),
+              onPress: () => navigation.navigate('ItemForm', { type: 'service' }),
+            }}
           />
         }
       />

@@ -31,6 +31,7 @@ export function PatientRow({
     <ListRow
       {...rowProps}
       leading={<PetAvatar pet={pet} />}
+      chevron={false}
       title={pet.name}
       subtitle={[customer?.name, joinDetails(details)].filter(Boolean).join('\n')}
       onPress={() => navigation.navigate('Visit', { visitId })}

@@ -13,7 +13,6 @@ import {
   FormDateField,
   FormSelectField,
   FormTimeField,
-  Grid,
   Sheet,
   Text,
   useZodForm,
@@ -87,16 +86,16 @@ export function AdmitSheet({ visit, pet, onClose }: AdmitSheetProps): ReactEleme
         options={choices}
         hint={choice?.description}
       />
-      <Grid columns={2}>
-        <FormDateField
-          control={control}
-          name="date"
-          label={t('clinic.stay.admissionDate')}
-          min={earliestDate}
-          max={today}
-        />
-        <FormTimeField control={control} name="time" label={t('clinic.stay.admissionTime')} />
-      </Grid>
+
+      <FormDateField
+        control={control}
+        name="date"
+        label={t('clinic.stay.admissionDate')}
+        min={earliestDate}
+        max={today}
+      />
+      <FormTimeField control={control} name="time" label={t('clinic.stay.admissionTime')} />
+
       <Text variant="caption" tone="muted">
         {t('clinic.stay.billingRule')}
       </Text>

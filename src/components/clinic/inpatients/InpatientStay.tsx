@@ -98,14 +98,20 @@ export function InpatientStay({ visit, pet }: { visit: Visit; pet: Pet }): React
       actions={<RecordButton petId={pet.id} />}
       toolbar={<PatientCard pet={pet} />}
       footer={
-        <>
-          <KeyValueRow
-            emphasis="strong"
-            label={t('clinic.charges.runningTotal')}
-            value={format.money(runningTotal)}
-          />
-          {can('examinePets') && <Button label={t('clinic.stay.discharge')} onPress={discharge} />}
-        </>
+        <ColumnPair
+          side={
+            <Stack gap="sm">
+              <KeyValueRow
+                emphasis="strong"
+                label={t('clinic.charges.runningTotal')}
+                value={format.money(runningTotal)}
+              />
+              {can('examinePets') && (
+                <Button label={t('clinic.stay.discharge')} onPress={discharge} />
+              )}
+            </Stack>
+          }
+        />
       }
     >
       <ColumnPair main={care} side={bill} />

@@ -46,12 +46,23 @@ export function VisitSummary({ content, pet }: { content: VisitContent; pet: Pet
       }
       footer={
         canTakePayment && (
-          <Button label={t('clinic.charges.takePayment')} onPress={() => navigation.navigate('ReadyToBill')} />
+          <ColumnPair
+            side={
+              <Button
+                label={t('clinic.charges.takePayment')}
+                onPress={() => navigation.navigate('ReadyToBill')}
+              />
+            }
+          />
         )
       }
     >
       {isPending && !isOnline && (
-        <Banner tone="warning" icon="cloud-offline-outline" message={t('clinic.visit.savedOffline')} />
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message={t('clinic.visit.savedOffline')}
+        />
       )}
       <ColumnPair
         main={
@@ -62,7 +73,11 @@ export function VisitSummary({ content, pet }: { content: VisitContent; pet: Pet
         }
         side={
           <>
-            <VisitEntries visit={visit} noteKind={hasVisitEnded(visit) ? 'correction' : 'note'} stored={content} />
+            <VisitEntries
+              visit={visit}
+              noteKind={hasVisitEnded(visit) ? 'correction' : 'note'}
+              stored={content}
+            />
             <VisitBill charges={charges} />
             <DismissButton visit={visit} />
           </>
