@@ -1,8 +1,7 @@
 import type { Pet } from '@/api/types';
 import { usePetText } from '@/components/pets/usePetText';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useRecord } from '@/sync/hooks';
-
-import { joinDetails } from './joinDetails';
 
 /** Returns a caption such as "Beagle · male · 4 years · Dewi Lestari". */
 export function usePatientDetails(pet: Pet): string {

@@ -17,10 +17,10 @@ import {
   Text,
 } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useRecord, useTable } from '@/sync/hooks';
 
 import { useFeeRuleText } from '../fees/useFeeRuleText';
-import { joinDetails } from '../joinDetails';
 import { ChargeStatusBadge } from './ChargeStatusBadge';
 import { useTaxCaption } from './useTaxCaption';
 

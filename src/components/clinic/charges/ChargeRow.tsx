@@ -7,9 +7,9 @@ import type { Charge } from '@/api/types';
 import { IconButton, ListRow, useConfirm } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useRecord, useSyncActions } from '@/sync/hooks';
 
-import { joinDetails } from '../joinDetails';
 import { ChargeStatusBadge } from './ChargeStatusBadge';
 
 /** Removable while its visit is in progress; afterwards it shows whether it was paid. */

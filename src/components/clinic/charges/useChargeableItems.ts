@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import type { Item } from '@/api/types';
 import type { Option } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useRecords, useTable } from '@/sync/hooks';
 
-import { joinDetails } from '../joinDetails';
 import { getDispensableQty } from './getDispensableQty';
 
 export const SERVICE_KINDS = ['service'] as const;

@@ -3,9 +3,8 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { PetAvatar } from '@/components/pets/PetAvatar';
 import { ListRow } from '@/components/ui';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useRecord } from '@/sync/hooks';
-
-import { joinDetails } from '../joinDetails';
 
 interface PatientRowProps extends Pick<
   ComponentProps<typeof ListRow>,

@@ -6,10 +6,10 @@ import type { Visit } from '@/api/types';
 import { PetAvatar } from '@/components/pets/PetAvatar';
 import { Badge, Card, Divider, Row, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useRecord } from '@/sync/hooks';
 import { tones } from '@/theme';
 
-import { joinDetails } from '../joinDetails';
 import { ProgressNoteBadge } from './ProgressNoteBadge';
 import { useStaySummary } from './useStaySummary';
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Room, Visit } from '@/api/types';
 import type { Option } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useRecordsBy } from '@/sync/hooks';
 
-import { joinDetails } from '../joinDetails';
 import { useBranchToday } from '../branchTime';
 
 export interface RoomChoice extends Option<string> {

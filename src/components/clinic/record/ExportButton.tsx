@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Pet } from '@/api/types';
 import { Button, IconButton, Sheet, Text } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
+import { joinDetails } from '@/i18n/joinDetails';
 import { printDocument, shareDocument } from '@/platform/print';
 import type { HtmlDocument } from '@/platform/types';
 
-import { joinDetails } from '../joinDetails';
 import { usePatientDetails } from '../usePatientDetails';
 import { buildRecordDocument } from './recordDocument';
 import type { TimelineEntry } from './timeline';
@@ -49,19 +49,29 @@ export function ExportButton({ scope, pet, loadEntries }: ExportButtonProps): Re
 
   return (
     <>
-      <IconButton icon="share-outline" label={t('clinic.export.open')} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="share-outline"
+        label={t('clinic.export.open')}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet
         visible={isOpen}
         title={title}
         onClose={() => setIsOpen(false)}
         footer={
           <>
-            <Button icon="print-outline" label={t('common.print')} onPress={() => exportWith(printDocument)} />
+            <Button
+              icon="print-outline"
+              label={t('common.print')}
+              onPress={() => exportWith(printDocument)}
+            />
             <Button
               variant="secondary"
               icon="share-outline"
               label={t('common.share')}
-              onPress={() => exportWith((document) => shareDocument(document, `${title} ${pet.name}`))}
+              onPress={() =>
+                exportWith((document) => shareDocument(document, `${title} ${pet.name}`))
+              }
             />
           </>
         }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { VisitNote } from '@/api/types';
 import { Badge, Row, Stack, Text } from '@/components/ui';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useIsPending } from '@/sync/hooks';
 
-import { joinDetails } from '../joinDetails';
 import { useRecordWording } from './useRecordWording';
 
 const NOTE_TONES = { note: 'brand', progress: 'clinic', correction: 'warning' } as const;

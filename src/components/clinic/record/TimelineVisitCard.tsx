@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, Divider, Icon, Row, Stack, Text, Touchable } from '@/components/ui';
+import { joinDetails } from '@/i18n/joinDetails';
 import { sizes } from '@/theme';
 
-import { joinDetails } from '../joinDetails';
 import { NoteText } from './NoteText';
 import { PhotoGallery } from './PhotoGallery';
 import { PrescriptionText } from './PrescriptionText';
@@ -49,7 +49,11 @@ export function TimelineVisitCard({ content }: { content: VisitContent }): React
           <Badge key={label} tone="neutral" label={value} />
         ))}
       </Row>
-      {summary !== '' && <Text variant="label" weight="regular">{summary}</Text>}
+      {summary !== '' && (
+        <Text variant="label" weight="regular">
+          {summary}
+        </Text>
+      )}
       {prescriptions.map((prescription) => (
         <PrescriptionText key={prescription.id} prescription={prescription} />
       ))}

@@ -5,9 +5,9 @@ import type { RecordOf } from '@domain/records';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useTable } from '@/sync/hooks';
 
-import { joinDetails } from '../joinDetails';
 import type { VisitContent } from './timeline';
 
 export interface RecordSection {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Visit } from '@/api/types';
 import { Row, Text } from '@/components/ui';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useIsOnline } from '@/sync/hooks';
 
-import { joinDetails } from '../joinDetails';
 import { STEPS, type Step } from './steps';
 import type { VisitEditor } from './useVisitEditor';
 

@@ -1,4 +1,0 @@
-/** Joins the details that are present into one caption. */
-export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
