@@ -12,12 +12,14 @@ import { SearchSheet } from './SearchSheet';
 interface CustomerPickerProps {
   visible: boolean;
   title?: string;
+  /** Quick add does not offer to register a pet too. */
+  omitsPet?: boolean;
   /** `petId` is the pet that was registered together with a new customer. */
   onSelect: (customerId: string, petId: string | null) => void;
   onClose: () => void;
 }
 
-function OpenCustomerPicker({ title, onSelect, onClose }: CustomerPickerProps): ReactElement {
+function OpenCustomerPicker({ title, omitsPet, onSelect, onClose }: CustomerPickerProps): ReactElement {
   const { t } = useTranslation();
   const { can } = useSession();
   const [query, setQuery] = useState('');
@@ -59,7 +61,7 @@ function OpenCustomerPicker({ title, onSelect, onClose }: CustomerPickerProps): 
       {isAdding && (
         <QuickAddSheet
           query={query}
-          isPetRequired={false}
+          pet={omitsPet ? 'omitted' : 'optional'}
           onAdded={({ customerId, petId }) => selectCustomer(customerId, petId)}
           onClose={() => setIsAdding(false)}
         />

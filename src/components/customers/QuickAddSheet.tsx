@@ -1,13 +1,13 @@
 import { normalizeSpecies } from '@domain/customers/species';
 import { nameField, shortTextField } from '@domain/fields';
 import { useState, type ReactElement } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import type { Customer } from '@/api/types';
-import { SpeciesField } from '@/components/pets/SpeciesField';
+import { FormSpeciesField } from '@/components/pets/FormSpeciesField';
 import { Banner, Button, FormTextField, ListCard, Sheet, useZodForm } from '@/components/ui';
 import { isPhoneQuery } from '@/search/customerSearch';
 import { useSyncActions } from '@/sync/hooks';
@@ -25,7 +25,7 @@ interface QuickAddSheetProps {
   query: string;
   /** Adds only a pet, to this customer. */
   owner?: Customer;
-  isPetRequired: boolean;
+  pet: 'required' | 'optional' | 'omitted';
   onAdded: (result: QuickAddResult) => void;
   onClose: () => void;
 }
@@ -34,7 +34,7 @@ interface QuickAddSheetProps {
 export function QuickAddSheet({
   query,
   owner: initialOwner,
-  isPetRequired,
+  pet,
   onAdded,
   onClose,
 }: QuickAddSheetProps): ReactElement {
@@ -42,6 +42,7 @@ export function QuickAddSheet({
   const { enqueueMutation } = useSyncActions();
   const [newIds] = useState(() => ({ customerId: createUuid(), petId: createUuid() }));
   const [owner, setOwner] = useState(initialOwner);
+  const isPetRequired = pet === 'required';
   const typedName = isPhoneQuery(query) ? '' : query.trim();
   const schema = z.object({
     name: owner ? shortTextField : nameField,
@@ -109,26 +110,14 @@ export function QuickAddSheet({
           )}
         </>
       )}
-      <FormTextField
+      {pet !== 'omitted' && (<FormTextField
         control={control}
         name="petName"
         kind="name"
         label={t('customers.quickAdd.petName')}
         hint={hasPet ? undefined : t('common.optional')}
-      />
-      {hasPet && (
-        <Controller
-          control={control}
-          name="species"
-          render={({ field, fieldState }) => (
-            <SpeciesField
-              value={field.value}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      )}
+      />)}
+      {hasPet && <FormSpeciesField control={control} name="species" />}
     </Sheet>
   );
 }

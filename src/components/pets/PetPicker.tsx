@@ -66,7 +66,7 @@ function OpenPetPicker({ title, customerId, onSelect, onClose }: PetPickerProps)
     >
       {isAdding && (
         <QuickAddSheet
-          isPetRequired
+          pet="required"
           query={query}
           owner={owner}
           onAdded={(added) => added.petId && selectPet(added.petId, added.customerId)}

@@ -1,18 +1,20 @@
 import { COMMON_SPECIES, findCommonSpecies } from '@domain/customers/species';
 import { useState, type ReactElement } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipRow, Field, TextField } from '@/components/ui';
 
 const OTHER = 'other';
 
-interface SpeciesFieldProps {
-  value: string;
-  error?: string;
-  onChange: (species: string) => void;
+interface FormSpeciesFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
 }
 
-export function SpeciesField({ value, error, onChange }: SpeciesFieldProps): ReactElement {
+export function FormSpeciesField<Values extends FieldValues, Output>(binding: FormSpeciesFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController(binding);
+  const { value, onChange } = field;
   const { t } = useTranslation();
   const [isOther, setIsOther] = useState(value !== '' && !findCommonSpecies(value));
   const label = t('customers.pet.species');
@@ -38,7 +40,7 @@ export function SpeciesField({ value, error, onChange }: SpeciesFieldProps): Rea
         <TextField
           label={t('customers.pet.otherSpecies')}
           value={value}
-          error={error}
+          error={fieldState.error?.message}
           onChange={onChange}
         />
       )}
