@@ -71,7 +71,7 @@ export const messages = {
     openOriginal: 'Open the original sale',
     listTitle: 'Voids and refunds',
     needsConnection: 'Voids and refunds need a connection.',
-    drawer: 'Cash comes from',
+    drawer: 'Cash drawer',
     drawerOf: "{{name}}'s drawer",
     openedAt: 'Opened {{time}}',
     noDrawer: 'Not from a drawer',

@@ -11,7 +11,7 @@ export const checkMessages: typeof en.checkMessages = {
     rejectedSales: 'Penjualan ditolak',
     flaggedSales: 'Penjualan ditandai',
     numberGaps: 'Nomor struk hilang',
-    openShifts: 'Sif terbuka',
+    openShifts: 'Shift terbuka',
     unbilledCharges: 'Belum ditagih',
   },
   checkPasses: {
@@ -24,7 +24,7 @@ export const checkMessages: typeof en.checkMessages = {
     rejectedSales: 'Tidak ada penjualan ditolak',
     flaggedSales: 'Tidak ada penjualan ditandai',
     numberGaps: 'Nomor struk berurutan',
-    openShifts: 'Semua sif sudah ditutup',
+    openShifts: 'Semua shift sudah ditutup',
     unbilledCharges: 'Semua tagihan sudah dibayar',
   },
   checkFailures: {
@@ -46,8 +46,8 @@ export const checkMessages: typeof en.checkMessages = {
     flaggedSales_other: '{{countText}} penjualan ditandai',
     numberGaps_one: '{{countText}} celah nomor struk',
     numberGaps_other: '{{countText}} celah nomor struk',
-    openShifts_one: '{{countText}} sif terbuka',
-    openShifts_other: '{{countText}} sif terbuka',
+    openShifts_one: '{{countText}} shift terbuka',
+    openShifts_other: '{{countText}} shift terbuka',
     unbilledCharges_one: '{{countText}} tagihan belum dibayar',
     unbilledCharges_other: '{{countText}} tagihan belum dibayar',
   },

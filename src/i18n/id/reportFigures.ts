@@ -87,12 +87,12 @@ export const figureMessages: typeof en.figureMessages = {
       'Pengembalian dana, pembelian, biaya, pembayaran jasa, dan uang keluar lainnya. Transfer tidak dihitung.',
     transfers: 'Uang yang dipindahkan antarakun sendiri, seperti setoran bank.',
     drawerDifference:
-      'Uang yang dihitung dikurangi yang seharusnya, untuk semua sif yang ditutup dalam periode.',
+      'Uang yang dihitung dikurangi yang seharusnya, untuk semua shift yang ditutup dalam periode.',
     netCashFlow: 'Uang masuk dikurangi uang keluar, termasuk selisih laci: besar perubahan saldo.',
     closingBalance: 'Tunai, bank, dan dompet digital pada akhir periode.',
-    openingCash: 'Uang di laci saat sif dibuka.',
-    expectedCash: 'Kas awal ditambah pembayaran tunai dan catatan kas selama sif.',
-    countedCash: 'Uang yang dihitung kasir saat tutup sif.',
+    openingCash: 'Uang di laci saat shift dibuka.',
+    expectedCash: 'Kas awal ditambah pembayaran tunai dan catatan kas selama shift.',
+    countedCash: 'Uang yang dihitung kasir saat tutup shift.',
     difference: 'Uang yang dihitung dikurangi yang seharusnya.',
     openingPayable: 'Jasa yang diperoleh sebelum periode dan belum dibayarkan saat itu.',
     accruedFees:

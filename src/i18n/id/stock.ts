@@ -65,7 +65,7 @@ export const messages: typeof en.messages = {
     unpaidHint: 'Hanya stok yang dicatat. Pembayaran dapat dicatat nanti di Arus kas.',
     paidHint: 'Totalnya dicatat di Arus kas sebagai pembelian stok.',
     drawer: 'Diambil dari laci kas',
-    drawerHint: 'Pilih sif untuk mengurangi kas yang seharusnya ada.',
+    drawerHint: 'Pilih shift untuk mengurangi kas yang seharusnya ada.',
     noteExample: 'Nomor faktur, opsional',
     submit: 'Terima barang',
     done: 'Barang diterima',

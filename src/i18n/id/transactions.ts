@@ -75,7 +75,7 @@ export const messages: typeof en.messages = {
     openOriginal: 'Buka penjualan asli',
     listTitle: 'Pembatalan dan pengembalian',
     needsConnection: 'Pembatalan dan pengembalian memerlukan koneksi.',
-    drawer: 'Uang tunai diambil dari',
+    drawer: 'Laci kas',
     drawerOf: 'Laci {{name}}',
     openedAt: 'Dibuka {{time}}',
     noDrawer: 'Bukan dari laci',
