@@ -51,16 +51,14 @@ export function MovementRow({
   const { t } = useTranslation();
   const { date, quantity } = useFormat();
   const formatChange = useMovementChange();
+  const dateLine = joinDetails([date(movement.businessDate), showsBranch && movement.branchName]);
+  const reference = movement.saleNumber ?? (movement.supplier || movement.note);
 
   return (
     <ListRow
       {...MOVEMENT_STYLES[movement.reason]}
       title={t(`common.movementReasons.${movement.reason}`)}
-      subtitle={joinDetails([
-        date(movement.businessDate),
-        showsBranch && movement.branchName,
-        movement.saleNumber ?? (movement.supplier || movement.note),
-      ])}
+      subtitle={`${dateLine}\n${reference}`.trim()}
       value={formatChange(movement, unit)}
       valueTone={movement.qty > 0 ? 'success' : 'default'}
       valueCaption={t('stock.left', { qty: quantity(movement.qtyAfter) })}

@@ -9,7 +9,7 @@ export const messages = {
   unitCost: 'Unit cost',
   left: '{{qty}} left',
   onHand: '{{qty}} in stock',
-  minimum: 'Minimum {{qty}}',
+  minimum: 'Min.\u00a0{{qty}}',
   goesNegative: 'This is more than you have. It leaves {{qty}}.',
   negativeHint:
     'More went out than was recorded coming in. Receive the missing delivery, or count the shelf.',

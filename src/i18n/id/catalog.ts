@@ -98,7 +98,7 @@ export const messages: typeof en.messages = {
   form: {
     saved: '{{name}} tersimpan',
     costHint: 'Harga beli per unit',
-    durationHint: 'Lama bawaan untuk satu pemesanan.',
+    durationHint: 'Lama bawaan untuk satu reservasi.',
     minutesSuffix: 'menit',
     unitExample: 'pcs, sak, kg',
     doseExample: 'tablet, ml',
@@ -126,7 +126,7 @@ export const messages: typeof en.messages = {
       'Item ini tidak lagi dapat dijual, dipesan, atau diresepkan. Penjualan dan laporan lama tetap memuatnya, dan Anda dapat memulihkannya kapan saja.',
     hasStock: 'Stoknya masih ada dan tetap bernilai sampai Anda menghapusnya.',
     usedIn: 'Masih menjadi bagian dari {{names}}.',
-    keepsBookings: 'Pemesanan yang sudah dibuat tidak berubah.',
+    keepsBookings: 'Reservasi yang sudah dibuat tidak berubah.',
     done: '{{name}} diarsipkan',
   },
   picker: {

@@ -11,7 +11,7 @@ export const messages: typeof en.messages = {
   unitCost: 'Harga satuan',
   left: 'Sisa {{qty}}',
   onHand: 'Stok {{qty}}',
-  minimum: 'Minimum {{qty}}',
+  minimum: 'Min.\u00a0{{qty}}',
   goesNegative: 'Melebihi stok yang ada. Sisanya menjadi {{qty}}.',
   negativeHint:
     'Barang keluar lebih banyak daripada yang tercatat masuk. Catat barang masuk yang terlewat, atau hitung stok di rak.',

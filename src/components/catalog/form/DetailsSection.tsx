@@ -13,6 +13,7 @@ import {
   SectionHeader,
   Stack,
 } from '@/components/ui';
+import { isBarcodeScannerAvailable } from '@/platform/BarcodeScannerView';
 
 import { CategoryField } from './CategoryField';
 import type { ItemForm } from './itemFormModel';
@@ -72,7 +73,7 @@ export function DetailsSection({ form }: { form: ItemForm }): ReactElement {
         )}
       </Grid>
       {isStockedType(type) && (
-        <Row align="flex-start">
+        <Row align="flex-start" gap={isBarcodeScannerAvailable ? 'sm' : 'none'}>
           <Stack flex>
             <FormTextField
               control={control}

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useItemText } from '@/components/catalog/useItemText';
 import { Badge, DecimalField, Row, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
-import { joinDetails } from '@/i18n/joinDetails';
 import { spacing } from '@/theme';
 
 import type { ItemLevel } from '../stockLevels';
@@ -38,7 +37,7 @@ export function CountRow({ level, entry, onChange }: CountRowProps): ReactElemen
         <Stack gap="none">
           <Text weight="medium">{item.name}</Text>
           <Text variant="caption" tone="muted">
-            {joinDetails([t('stock.count.expected', { qty: expectedQty }), item.sku])}
+            {`${item.sku}\n${t('stock.count.expected', { qty: expectedQty })}`.trim()}
           </Text>
         </Stack>
         {entry && isValidEntry(entry) && <DifferenceBadge difference={getDifference(entry)} />}
