@@ -3,7 +3,7 @@ import { ApiError } from '@domain/errors';
 import { multiplyAmount, prorateAmount, sumAmounts, sumQuantities } from '@domain/money';
 import type { Permission } from '@domain/permissions';
 import { getRemainingQty } from '@domain/sales/packageCredits';
-import { calculateSaleTotals, type TaxSettings } from '@domain/sales/saleTotals';
+import { calculateAmountDue, type AmountDue, type TaxSettings } from '@domain/sales/saleTotals';
 
 import type { Charge, Item, PackageCredit } from '@/api/types';
 import type { TableReader } from '@/sync/RecordTable';
@@ -27,12 +27,8 @@ export interface PricedCartLine {
   problem?: LineProblem;
 }
 
-export interface CartTotals extends TaxSettings {
+export interface CartTotals extends TaxSettings, AmountDue {
   orderDiscount: number;
-  subtotal: number;
-  tax: number;
-  rounding: number;
-  total: number;
 }
 
 export interface PricedCart {
@@ -111,8 +107,7 @@ export function priceCart(cart: Cart, context: PricingContext): PricedCart {
   const terms = { taxRate, pricesIncludeTax, roundingIncrement, orderDiscount };
 
   try {
-    const { subtotal, tax, rounding, total } = calculateSaleTotals({ ...terms, lines });
-    return { lines, lineTotal, totals: { ...terms, subtotal, tax, rounding, total } };
+    return { lines, lineTotal, totals: { ...terms, ...calculateAmountDue({ ...terms, lines }) } };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     return { lines, lineTotal, totals: null, error };

@@ -7,11 +7,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '@/api/types';
 import { ItemIcon } from '@/components/catalog/ItemIcon';
-import { Badge, Card, Row, Text } from '@/components/ui';
+import { Badge, Card, FittedText, Row, Text } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
 import { useRecord } from '@/sync/hooks';
 import { colors, radii, spacing, typography } from '@/theme';
+
+/** A longer price gets a line of its own, and shrinks to fit it. */
+const MAX_INLINE_PRICE_LENGTH = 10;
 
 interface ItemTileProps {
   item: Item;
@@ -41,6 +44,7 @@ export const ItemTile = memo(function ItemTile({
   const { t } = useTranslation();
   const format = useFormat();
   const caption = useItemCaption(item);
+  const priceText = format.amount(item.price);
   const qtyText = format.quantity(cartQty);
   const labelParts = [item.name, format.money(item.price), caption.text];
   if (cartQty > 0) labelParts.push(t('pos.tile.inCart', { qty: qtyText }));
@@ -68,7 +72,13 @@ export const ItemTile = memo(function ItemTile({
         {item.name}
       </Text>
       <Row wrap gap="xs" justify="space-between">
-        <Text variant="card">{format.amount(item.price)}</Text>
+        {priceText.length > MAX_INLINE_PRICE_LENGTH ? (
+          <View style={styles.longPrice}>
+            <FittedText variant="card">{priceText}</FittedText>
+          </View>
+        ) : (
+          <Text variant="card">{priceText}</Text>
+        )}
         {caption.tone ? (
           <Badge label={caption.text} tone={caption.tone} />
         ) : (
@@ -83,6 +93,7 @@ export const ItemTile = memo(function ItemTile({
 
 const styles = StyleSheet.create({
   name: { flexGrow: 1, minHeight: typography.body.lineHeight * 2 },
+  longPrice: { width: '100%' },
   cartQty: {
     minWidth: 28,
     padding: spacing.xs,

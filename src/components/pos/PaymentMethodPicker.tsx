@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.input,
     borderWidth: 1,

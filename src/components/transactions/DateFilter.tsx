@@ -1,4 +1,6 @@
+import { dateField } from '@domain/fields';
 import {
+  findPeriodError,
   getPresetPeriod,
   PERIOD_PRESETS,
   type Period,
@@ -7,9 +9,9 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChipRow, DateField, FilterPill, Grid, Sheet } from '@/components/ui';
+import { Button, ChipRow, DateField, FilterPill, Sheet } from '@/components/ui';
 import { useToday } from '@/contexts/useToday';
-import { useFormat } from '@/i18n';
+import { useErrorMessage, useFormat } from '@/i18n';
 
 /** A preset moves with the calendar; a `Period` is fixed. */
 export type DateSelection = PeriodPreset | Period | 'all';
@@ -27,12 +29,15 @@ interface DateFilterProps {
 export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const getErrorMessage = useErrorMessage();
   const today = useToday();
   const [draft, setDraft] = useState<Period | null>(null);
+  const describePreset = (preset: PeriodPreset | 'all'): string =>
+    preset === 'all' ? t('transactions.filters.anyDate') : t(`reports.presets.${preset}`);
   const label =
-    typeof value === 'string'
-      ? t(`transactions.dates.${value}`)
-      : format.dateRange(value.from, value.to);
+    typeof value === 'string' ? describePreset(value) : format.dateRange(value.from, value.to);
+  const isComplete = [draft?.from, draft?.to].every((date) => dateField.safeParse(date).success);
+  const periodError = draft && isComplete ? findPeriodError(draft) : null;
 
   function applySelection(selection: DateSelection): void {
     setDraft(null);
@@ -54,7 +59,11 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
           title={t('common.date')}
           onClose={() => setDraft(null)}
           footer={
-            <Button label={t('transactions.dates.apply')} onPress={() => applySelection(draft)} />
+            <Button
+              label={t('reports.filters.applyDates')}
+              disabled={!isComplete || periodError !== null}
+              onPress={() => applySelection(draft)}
+            />
           }
         >
           <ChipRow
@@ -63,22 +72,21 @@ export function DateFilter({ value, onChange }: DateFilterProps): ReactElement {
             value={typeof value === 'string' ? value : null}
             options={(['all', ...PERIOD_PRESETS] as const).map((preset) => ({
               value: preset,
-              label: t(`transactions.dates.${preset}`),
+              label: describePreset(preset),
             }))}
             onChange={applySelection}
           />
-          <Grid>
-            <DateField
-              label={t('transactions.dates.from')}
-              value={draft.from}
-              onChange={(from) => setDraft({ from, to: from > draft.to ? from : draft.to })}
-            />
-            <DateField
-              label={t('transactions.dates.to')}
-              value={draft.to}
-              onChange={(to) => setDraft({ from: to < draft.from ? to : draft.from, to })}
-            />
-          </Grid>
+          <DateField
+            label={t('reports.filters.from')}
+            value={draft.from}
+            onChange={(from) => setDraft({ ...draft, from })}
+          />
+          <DateField
+            label={t('reports.filters.to')}
+            value={draft.to}
+            error={periodError ? getErrorMessage(periodError) : undefined}
+            onChange={(to) => setDraft({ ...draft, to })}
+          />
         </Sheet>
       )}
     </>

@@ -1,13 +1,15 @@
 import { sumByMethod } from '@domain/sales/payments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Sale } from '@/api/types';
 import { PAYMENT_METHOD_ICONS } from '@/components/pos/PaymentMethodPicker';
 import { useBranchFormat } from '@/components/receipt/useBranchFormat';
-import { ListRow, type IconName } from '@/components/ui';
+import { IconTile, Row, Stack, Text, Touchable, type IconName } from '@/components/ui';
 import { useToday } from '@/contexts/useToday';
 import { useRecord } from '@/sync/hooks';
+import { colors, spacing } from '@/theme';
 
 import { SaleBadge } from './SaleBadge';
 
@@ -34,17 +36,43 @@ export function SaleRow({ sale, selected, onPress }: SaleRowProps): ReactElement
   );
 
   return (
-    <ListRow
-      icon={getSaleIcon(sale)}
-      tone={sale.kind === 'sale' ? 'brand' : 'error'}
-      title={customer?.name ?? t('pos.walkIn')}
-      subtitle={`${sale.number}\n${[time, methods.join(' + ')].filter(Boolean).join(' · ')}`}
-      value={format.amount(sale.total)}
-      valueTone={sale.status === 'voided' ? 'muted' : 'default'}
-      trailing={<SaleBadge sale={sale} />}
-      chevron={false}
-      selected={selected}
-      onPress={onPress}
-    />
+    <Touchable
+      current={selected}
+      onPress={() => onPress()}
+      style={[styles.row, selected && styles.selected]}
+    >
+      <IconTile round icon={getSaleIcon(sale)} tone={sale.kind === 'sale' ? 'brand' : 'error'} />
+      <Stack flex gap="none">
+        <Row wrap gap="none" justify="space-between">
+          <Text weight="medium" numberOfLines={1} style={styles.title}>
+            {customer?.name ?? t('pos.walkIn')}
+          </Text>
+          <Text weight="medium" tone={sale.status === 'voided' ? 'muted' : 'default'}>
+            {format.amount(sale.total)}
+          </Text>
+        </Row>
+        <Text variant="caption" tone="muted">
+          {[time, methods.join(' + ')].filter(Boolean).join(' · ')}
+        </Text>
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="caption" tone="muted">
+            {sale.number}
+          </Text>
+          <SaleBadge sale={sale} />
+        </Row>
+      </Stack>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  selected: { backgroundColor: colors.tintLight },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96, paddingRight: spacing.sm },
+});

@@ -51,6 +51,18 @@ export function TransactionFilters({ filters, onChange }: TransactionFiltersProp
         />
       )}
       <DateFilter value={filters.dates} onChange={(dates) => onChange({ dates })} />
+      {branches.length > 1 && (
+        <SelectPill
+          label={t('common.branch')}
+          icon="storefront-outline"
+          value={filters.branch}
+          options={[
+            { value: 'all', label: t('common.allBranches') },
+            ...branches.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          onChange={(branch) => onChange({ branch })}
+        />
+      )}
       <SelectPill
         label={t('common.status')}
         active={filters.status !== undefined}
@@ -74,18 +86,6 @@ export function TransactionFilters({ filters, onChange }: TransactionFiltersProp
         ]}
         onChange={(method) => onChange({ method: method === 'all' ? undefined : method })}
       />
-      {branches.length > 1 && (
-        <SelectPill
-          label={t('common.branch')}
-          icon="storefront-outline"
-          value={filters.branch}
-          options={[
-            { value: 'all', label: t('common.allBranches') },
-            ...branches.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          onChange={(branch) => onChange({ branch })}
-        />
-      )}
     </Row>
   );
   return isWide ? pills : <ScrollRow>{pills}</ScrollRow>;

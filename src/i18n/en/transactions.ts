@@ -20,21 +20,8 @@ export const messages = {
     void: 'Void',
     refund: 'Refund',
   },
-  dates: {
-    all: 'Any date',
-    today: 'Today',
-    yesterday: 'Yesterday',
-    thisWeek: 'This week',
-    thisMonth: 'This month',
-    lastMonth: 'Last month',
-    last30Days: 'Last 30 days',
-    last90Days: 'Last 90 days',
-    thisYear: 'This year',
-    from: 'From',
-    to: 'To',
-    apply: 'Show these dates',
-  },
   filters: {
+    anyDate: 'Any date',
     shift: 'One shift',
     allMethods: 'Any method',
     statuses: {

@@ -22,22 +22,9 @@ export const messages: typeof en.messages = {
     void: 'Pembatalan',
     refund: 'Pengembalian',
   },
-  dates: {
-    all: 'Semua tanggal',
-    today: 'Hari ini',
-    yesterday: 'Kemarin',
-    thisWeek: 'Minggu ini',
-    thisMonth: 'Bulan ini',
-    lastMonth: 'Bulan lalu',
-    last30Days: '30 hari terakhir',
-    last90Days: '90 hari terakhir',
-    thisYear: 'Tahun ini',
-    from: 'Dari',
-    to: 'Sampai',
-    apply: 'Tampilkan tanggal ini',
-  },
   filters: {
     shift: 'Satu shift',
+    anyDate: 'Semua tanggal',
     allMethods: 'Semua metode',
     statuses: {
       all: 'Semua status',

@@ -26,12 +26,21 @@ export interface SalesFigures {
   tax: number;
 }
 
-export interface SaleTotals<Line> extends SalesFigures {
-  lines: (Line & SalesFigures)[];
+interface PricedSale<Line> extends TaxSettings {
+  lines: readonly Line[];
+  orderDiscount: number;
+}
+
+export interface AmountDue {
   /** After every discount; includes tax when prices do. */
   subtotal: number;
+  tax: number;
   rounding: number;
   total: number;
+}
+
+export interface SaleTotals<Line> extends AmountDue, SalesFigures {
+  lines: (Line & SalesFigures)[];
 }
 
 /** Before the order discount. */
@@ -74,37 +83,44 @@ function assertValidDiscount(field: string, discount: number, amount: number): v
   }
 }
 
-export function calculateSaleTotals<Line extends PricedLine>(
-  sale: TaxSettings & { lines: readonly Line[]; orderDiscount: number },
-): SaleTotals<Line> {
-  const { taxRate, pricesIncludeTax, orderDiscount } = sale;
+/** A price as a percentage of its own amount before tax. */
+function getPricePercent({ taxRate, pricesIncludeTax }: TaxSettings): Big {
+  return new Big(100).plus(pricesIncludeTax ? taxRate : 0);
+}
+
+/** All that a cart needs; it skips the slower allocation to lines. */
+export function calculateAmountDue(sale: PricedSale<PricedLine>): AmountDue {
   const lineAmounts = sale.lines.map((line, index) => {
     const undiscountedAmount = multiplyAmount(line.price, line.qty);
     assertWithinLimit(`lines.${index} amount`, undiscountedAmount);
     assertValidDiscount(`lines.${index}.discount`, line.discount, undiscountedAmount);
     return undiscountedAmount - line.discount;
   });
-  assertValidDiscount('orderDiscount', orderDiscount, sumAmounts(lineAmounts));
+  assertValidDiscount('orderDiscount', sale.orderDiscount, sumAmounts(lineAmounts));
 
-  const discountShares = allocateAmount(orderDiscount, lineAmounts);
+  const subtotal = sumAmounts(lineAmounts) - sale.orderDiscount;
+  const tax = prorateAmount(subtotal, sale.taxRate, getPricePercent(sale));
+  const unroundedTotal = sale.pricesIncludeTax ? subtotal : subtotal + tax;
+  const total = roundToIncrement(unroundedTotal, sale.roundingIncrement);
+  assertWithinLimit('total', total);
+  return { subtotal, tax, rounding: total - unroundedTotal, total };
+}
+
+export function calculateSaleTotals<Line extends PricedLine>(
+  sale: PricedSale<Line>,
+): SaleTotals<Line> {
+  const amountDue = calculateAmountDue(sale);
+  const lineAmounts = sale.lines.map(calculateLineAmount);
+  const discountShares = allocateAmount(sale.orderDiscount, lineAmounts);
   const lineSubtotals = lineAmounts.map((amount, index) => amount - (discountShares[index] ?? 0));
-  const subtotal = sumAmounts(lineSubtotals);
-
-  // A price as a percentage of its own amount before tax.
-  const pricePercent = new Big(100).plus(pricesIncludeTax ? taxRate : 0);
-  const taxShares = allocateAmount(prorateAmount(subtotal, taxRate, pricePercent), lineSubtotals);
+  const taxShares = allocateAmount(amountDue.tax, lineSubtotals);
 
   const lines = sale.lines.map((line, index) => {
     const tax = taxShares[index] ?? 0;
-    const netSales = (lineSubtotals[index] ?? 0) - (pricesIncludeTax ? tax : 0);
+    const netSales = (lineSubtotals[index] ?? 0) - (sale.pricesIncludeTax ? tax : 0);
     const discount = line.discount + (discountShares[index] ?? 0);
-    const discounts = prorateAmount(discount, 100, pricePercent);
+    const discounts = prorateAmount(discount, 100, getPricePercent(sale));
     return { ...line, grossSales: netSales + discounts, discounts, returns: 0, netSales, tax };
   });
-
-  const figures = sumFigures(lines);
-  const unroundedTotal = figures.netSales + figures.tax;
-  const total = roundToIncrement(unroundedTotal, sale.roundingIncrement);
-  assertWithinLimit('total', total);
-  return { ...figures, lines, subtotal, rounding: total - unroundedTotal, total };
+  return { ...amountDue, ...sumFigures(lines), lines };
 }
