@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -10,6 +11,7 @@ import { useRecord } from '@/sync/hooks';
 /** The pet, how to reach its owner, and its alerts. */
 export function BookingPetCard({ petId }: { petId: string }): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const pet = useRecord('pet', petId);
   const customer = useRecord('customer', pet?.customerId);
   if (!pet) return null;
@@ -18,7 +20,7 @@ export function BookingPetCard({ petId }: { petId: string }): ReactElement | nul
   return (
     <>
       <ListCard>
-        <PetRow pet={pet} />
+        <PetRow pet={pet} onPress={() => navigation.navigate('PetDetail', { petId })} />
         {customer && (
           <ListRow
             icon="person-outline"
