@@ -1,9 +1,11 @@
+import { authenticate, toStaffContext } from '../../src/services/account/authentication';
 import { createItems } from '../../src/services/catalog/createItems';
+import { pollChanges } from '../../src/services/sync/longPoll';
 import { createProduct, receiveStock } from '../support/catalogFixtures';
 import { completeSale } from '../support/saleFixtures';
 import { addBranch, addStaff, createTestBusiness, runAs } from '../support/testBusiness';
 import { expectSuccess } from '../support/testClient';
-import { setTime } from '../support/testServer';
+import { appContext, setTime } from '../support/testServer';
 
 it('sends a new business to its first device', async () => {
   const business = await createTestBusiness({ taxRate: 7.125 });
@@ -79,4 +81,16 @@ it.each([
   setTime(instant);
 
   expect(await business.owner.pullRecords('sale')).toHaveLength(saleCount);
+});
+
+it('refuses a pull whose user was deactivated just after it was authorized', async () => {
+  const business = await createTestBusiness();
+  const cashier = await addStaff(business, 'cashier');
+  const { cursor } = await expectSuccess(cashier.get('/sync'));
+  const context = toStaffContext(await authenticate(appContext, cashier.token));
+  await business.owner.patch(`/staff/${cashier.staffId}`, { active: false });
+
+  await expect(pollChanges(context, { since: cursor })).rejects.toMatchObject({
+    code: 'staff_deactivated',
+  });
 });

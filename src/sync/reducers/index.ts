@@ -7,7 +7,7 @@ import { customerReducers } from './customerReducers';
 import type { RecordChange, ReducerContext, Reducers, RecordView } from './reducer';
 import { saleReducers } from './saleReducers';
 
-const reducers: Reducers = {
+export const reducers: Reducers = {
   ...bookingReducers,
   ...cashReducers,
   ...clinicReducers,

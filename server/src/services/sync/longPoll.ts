@@ -21,12 +21,15 @@ export async function pollChanges(
     const page = await runReadTransaction(context, (readContext) =>
       pullChanges(readContext, since),
     );
-    const isUnchanged =
-      since && !page.requiresReset && page.version === decodeCursor(since).version;
-    if (!isUnchanged || timeoutSeconds === 0) return page;
+    if (!since || page.requiresReset) return page;
 
-    await waitForAbort(wakeController.signal, timeoutSeconds * 1_000);
-    // The change that ended the wait may have been to this user's own access.
+    const isUnchanged = page.version === decodeCursor(since).version;
+    if (isUnchanged && timeoutSeconds > 0) {
+      await waitForAbort(wakeController.signal, timeoutSeconds * 1_000);
+    } else if (!page.records.some(({ id }) => id === context.actor.staffId)) {
+      return page;
+    }
+    // This user's own access may have changed since the request was authorized.
     const currentContext = await reauthenticate(context);
     return await runReadTransaction(currentContext, (readContext) =>
       pullChanges(readContext, since),
