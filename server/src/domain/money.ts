@@ -32,7 +32,8 @@ export function sumQuantities(quantities: readonly number[]): number {
 
 /** Returns a plain decimal such as `12.50`. */
 export function toMajorUnits(amount: number, currencyExponent: number): string {
-  return new Big(amount).div(10 ** currencyExponent).toFixed(currencyExponent);
+  // An exponent instead of a division, because an export converts millions of amounts.
+  return new Big(amount).times(`1e-${currencyExponent}`).toFixed(currencyExponent);
 }
 
 export function toMinorUnits(majorUnits: Big.BigSource, currencyExponent: number): number {

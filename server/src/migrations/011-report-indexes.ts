@@ -12,6 +12,9 @@ CREATE INDEX sale_lines_report_index ON sale_lines (business_id, business_date, 
 CREATE INDEX payments_report_index ON payments (business_id, business_date, sale_id, method)
   INCLUDE (branch_id, net_amount);
 
+CREATE INDEX repayments_report_index ON payments (business_id, business_date)
+  INCLUDE (branch_id, net_amount, method) WHERE net_amount < 0;
+
 CREATE INDEX stock_movements_report_index ON stock_movements (business_id, business_date, sale_id)
   INCLUDE (branch_id, item_id, value, qty, reason);
 
@@ -23,6 +26,9 @@ CREATE INDEX fee_reversals_report_index ON fee_entries (business_id) WHERE kind 
 
 CREATE INDEX unpaid_charges_report_index ON charges (business_id) INCLUDE (id, reversal)
   WHERE NOT paid;
+
+-- Without these the planner expects far more groups than exist, and declines to sum in parallel.
+CREATE STATISTICS stock_movement_groups (ndistinct) ON branch_id, item_id, reason FROM stock_movements;
 
 -- An index-only scan skips a table's page only after a vacuum has seen it. By default that waits
 -- for a table to grow by a fifth, which is months of sales.

@@ -1,5 +1,6 @@
 import { executeStatement } from '../../src/database/queries';
 import { formatSaleNumber } from '../../src/domain/saleNumbers';
+import { Device } from '../../src/models/Device';
 import { openShift } from '../support/cashFixtures';
 import { createProduct, receiveStock } from '../support/catalogFixtures';
 import { createFinishedVisit, createTestClinic, setDoctorFee } from '../support/clinicFixtures';
@@ -9,10 +10,6 @@ import { addBranch, addStaff } from '../support/testBusiness';
 import { expectSuccess, type StaffClient } from '../support/testClient';
 import { appContext, setTime } from '../support/testServer';
 
-function formatNumber(counter: number) {
-  return formatSaleNumber({ branchCode: 'KMG', devicePrefix: 'AB', counter });
-}
-
 function markSynced(client: StaffClient) {
   return expectSuccess(client.get('/sync', { deviceId: client.deviceId, isQueueEmpty: true }));
 }
@@ -21,6 +18,9 @@ function markSynced(client: StaffClient) {
 async function createReconciledClinic() {
   const clinic = await createTestClinic();
   const { business, owner, doctor, serviceId } = clinic;
+  const { prefix } = await Device.findByPk(owner.deviceId);
+  const formatNumber = (counter: number) =>
+    formatSaleNumber({ branchCode: 'KMG', devicePrefix: prefix, counter });
   const itemId = await createProduct(business);
   await receiveStock(business, { itemId, qty: 50 });
   await setDoctorFee(business, doctor, serviceId);
@@ -35,6 +35,7 @@ async function createReconciledClinic() {
     ...clinic,
     itemId,
     sale,
+    prefix,
     sell: (counter: number) =>
       completeSale(business, { number: formatNumber(counter), lines: [{ itemId }] }),
     corrupt: (statement: string, condition = 'true') =>
@@ -72,7 +73,7 @@ describe('ledger checks', () => {
     await corrupt(statement);
 
     expect(await listFailures(check)).toMatchObject([
-      { type: 'sale', id: sale.id, label: 'KMG-AB-0001', expected, actual },
+      { type: 'sale', id: sale.id, label: sale.number, expected, actual },
     ]);
   });
 
@@ -167,23 +168,23 @@ describe('review checks', () => {
   });
 
   it('names the first and last number of a gap', async () => {
-    const { sell, listFailures } = await createReconciledClinic();
+    const { prefix, sell, listFailures } = await createReconciledClinic();
 
     const { id } = await sell(10_002);
 
     expect(await listFailures('numberGaps')).toMatchObject([
-      { id, label: 'KMG-AB-0002', detail: 'KMG-AB-10001' },
+      { id, label: `KMG-${prefix}-0002`, detail: `KMG-${prefix}-10001` },
     ]);
   });
 
   it('finds a gap that starts before the period', async () => {
-    const { sell, listFailures } = await createReconciledClinic();
+    const { prefix, sell, listFailures } = await createReconciledClinic();
     setTime('2026-04-02T03:00:00Z');
 
     await sell(4);
 
     expect(await listFailures('numberGaps', APRIL)).toMatchObject([
-      { label: 'KMG-AB-0002', detail: 'KMG-AB-0003' },
+      { label: `KMG-${prefix}-0002`, detail: `KMG-${prefix}-0003` },
     ]);
   });
 
@@ -197,9 +198,10 @@ describe('review checks', () => {
   });
 
   it('ignores numbers in another format', async () => {
-    const { business, itemId, listFailures } = await createReconciledClinic();
+    const { business, itemId, prefix, listFailures } = await createReconciledClinic();
+    const endings = ['7', 'x007', '00009', '99999999999999999999'];
 
-    for (const number of ['17', 'A-B-x7', 'A-B-99999999999999999999']) {
+    for (const number of ['750-67-8428', ...endings.map((ending) => `KMG-${prefix}-${ending}`)]) {
       await completeSale(business, { number, lines: [{ itemId }] });
     }
 

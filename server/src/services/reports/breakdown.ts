@@ -17,6 +17,8 @@ export interface Breakdown<Row> {
   columns: readonly (keyof Row & string)[];
   defaultSort: keyof Row & string;
   defaultDirection?: Direction;
+  /** Orders rows that the sort leaves equal, if not by `label`. */
+  tieBreakSql?: string;
   /** The text that a search looks in, if not `label`. */
   searchSql?: string;
 }
@@ -47,7 +49,8 @@ export function buildOrderSql<Row>(
   const naturalDirection = sort === 'key' || sort === 'label' ? 'asc' : 'desc';
   const presetDirection = sort === breakdown.defaultSort ? breakdown.defaultDirection : undefined;
   const direction = query.direction ?? presetDirection ?? naturalDirection;
-  return `${sort === 'label' ? 'lower(label)' : `"${sort}"`} ${direction} NULLS LAST, key`;
+  const sortSql = sort === 'label' ? 'lower(label)' : `"${sort}"`;
+  return `${sortSql} ${direction} NULLS LAST, ${breakdown.tieBreakSql ?? 'label'}, key`;
 }
 
 export async function countRows(

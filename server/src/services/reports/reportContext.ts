@@ -1,3 +1,5 @@
+import { max } from 'date-fns';
+
 import { executeStatement, selectRow, selectRows } from '../../database/queries';
 import { addDaysToDate, fromWallClockTime } from '../../domain/dates';
 import {
@@ -21,12 +23,14 @@ export interface ReportContext extends ReadContext {
   parameters: SqlParameters;
 }
 
-// Compiling a report's query takes longer than it saves, and grouping by customer or item spills
-// to disk with the default 4 MB.
-const PLANNER_SETTINGS = `SELECT set_config('jit', 'off', true), set_config('work_mem', '64MB', true)`;
+// For the transaction only. With PostgreSQL's defaults, compiling a report's query takes longer
+// than it saves, grouping by customer spills to disk, and a large business's rows are read by a
+// scan of the whole table instead of its covering index.
+const PLANNER_SETTINGS = `
+  SET LOCAL jit = off; SET LOCAL work_mem = '64MB'; SET LOCAL random_page_cost = 1.1`;
 
 /** Returns the instant at which `period` ends in `branch`. */
-export function getPeriodEnd(period: Period, branch: ActorBranch): Date {
+function getPeriodEnd(period: Period, branch: ActorBranch): Date {
   return fromWallClockTime(`${addDaysToDate(period.to, 1)}T00:00`, branch.timeZone);
 }
 
@@ -44,10 +48,12 @@ export async function runReport<Result>(
   return runReadTransaction(context, async (readContext) => {
     const branches = await resolveBranches(readContext, query.branch);
     await executeStatement(readContext, PLANNER_SETTINGS, {});
+    const branchEnds = branches.map((branch) => getPeriodEnd(period, branch));
     const parameters = {
       businessId: readContext.business.id,
       branchIds: branches.map((branch) => branch.id),
-      branchEnds: branches.map((branch) => getPeriodEnd(period, branch)),
+      branchEnds,
+      periodEnd: branchEnds.length > 0 ? max(branchEnds) : null,
       ...period,
       comparisonFrom: comparisonPeriod.from,
       comparisonTo: comparisonPeriod.to,

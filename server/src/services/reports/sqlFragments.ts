@@ -38,8 +38,12 @@ function selectNames(table: string): string {
 export const BRANCH_NAMES = selectNames('branches');
 export const STAFF_NAMES = selectNames('staff');
 export const CUSTOMER_NAMES = selectNames('customers');
-/** A room charge's line holds the room's id as its item. */
-export const ITEM_NAMES = `${selectNames('items')} UNION ALL ${selectNames('rooms')}`;
+/** A room charge's line holds the room's id as its item. Branches may share a room's name. */
+export const ITEM_NAMES = `${selectNames('items')}
+  UNION ALL
+  SELECT rooms.id::text,
+    rooms.name || CASE WHEN cardinality($branchIds::uuid[]) > 1 THEN ' (' || branches.name || ')' ELSE '' END
+  FROM rooms JOIN branches ON branches.id = rooms.branch_id WHERE rooms.business_id = $businessId`;
 
 /** Adds `label` to the rows of `rowsSql`: the name of its `key`, or else the key itself. */
 export function addLabels(rowsSql: string, namesSql?: string): string {

@@ -1,4 +1,5 @@
 import { hasPermission } from '../../../domain/permissions';
+import type { CashFlowClass } from '../../../domain/reports/definitions';
 import type { CashFlows } from '../../../schemas/reports/cashReportSchemas';
 import { EXPECTED_CASH_SQL } from '../../cash/expectedCashSql';
 import type { Actor } from '../../context';
@@ -12,23 +13,30 @@ import {
 
 export type CashFigure = keyof CashFlows;
 
-const PAYMENT_CLASS_SQL = `CASE WHEN payments.net_amount < 0 THEN 'returns' ELSE 'sales' END`;
-
 export const PAYMENT_ACCOUNT_SQL = `
   CASE payments.method WHEN 'cash' THEN 'cash' WHEN 'ewallet' THEN 'ewallet' ELSE 'bank' END`;
 
-const PAYMENT_LEDGER: Ledger<CashFigure> = {
-  table: 'payments',
-  amounts: {
-    cashInflow: 'greatest(payments.net_amount, 0)',
-    cashOutflow: 'greatest(-payments.net_amount, 0)',
-    netCashFlow: 'payments.net_amount',
-  },
-  keys: {
-    class: PAYMENT_CLASS_SQL,
-    category: `${PAYMENT_CLASS_SQL} || ':' || payments.method`,
+function listPaymentKeys(cashClass: CashFlowClass): Ledger<CashFigure>['keys'] {
+  return {
+    class: `'${cashClass}'::text`,
+    category: `'${cashClass}:' || payments.method`,
     account: PAYMENT_ACCOUNT_SQL,
-  },
+  };
+}
+
+const TAKINGS_LEDGER: Ledger<CashFigure> = {
+  table: 'payments',
+  condition: 'payments.net_amount > 0',
+  amounts: { cashInflow: 'payments.net_amount', netCashFlow: 'payments.net_amount' },
+  keys: listPaymentKeys('sales'),
+  record: PAYMENT_RECORD,
+};
+
+const REPAYMENTS_LEDGER: Ledger<CashFigure> = {
+  table: 'payments',
+  condition: 'payments.net_amount < 0',
+  amounts: { cashOutflow: '-payments.net_amount', netCashFlow: 'payments.net_amount' },
+  keys: listPaymentKeys('returns'),
   record: PAYMENT_RECORD,
 };
 
@@ -69,5 +77,5 @@ export const DRAWER_LEDGER = {
 export function listCashLedgers(actor: Actor): Ledger<CashFigure>[] {
   const maySeeDoctors = hasPermission(actor, 'manageBusiness');
   const record = maySeeDoctors ? CASH_ENTRY_RECORD : ANONYMOUS_CASH_ENTRY_RECORD;
-  return [PAYMENT_LEDGER, { ...ENTRY_LEDGER, record }, DRAWER_LEDGER];
+  return [TAKINGS_LEDGER, REPAYMENTS_LEDGER, { ...ENTRY_LEDGER, record }, DRAWER_LEDGER];
 }

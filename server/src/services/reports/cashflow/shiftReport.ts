@@ -29,6 +29,7 @@ export const SHIFT_BREAKDOWN: Breakdown<StoredShiftRow> = {
     'difference',
   ],
   defaultSort: 'closedAt',
+  tieBreakSql: '"closedAt" DESC',
 };
 
 export async function getShiftReport(

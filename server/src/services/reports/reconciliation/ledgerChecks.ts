@@ -2,14 +2,10 @@ import type { LEDGER_CHECKS } from '../../../domain/reports/definitions';
 import { filterBranches, filterScope } from '../sqlFragments';
 
 // Each query selects the records on which two tables disagree, with the columns of `Failure`.
+// A correlated subquery or window function in a count would keep the checks from running in parallel.
 
-/** Adds the description of a sale to `mismatchesSql`, which selects `id`, `expected` and `actual`. */
-function describeSales(mismatchesSql: string): string {
-  return `
-    SELECT 'sale' AS type, id, branch_id AS "branchId", business_date AS "businessDate",
-      number AS label, '' AS detail, expected, actual
-    FROM (${mismatchesSql}) AS mismatches JOIN sales USING (id)`;
-}
+const SALE_DESCRIPTION = `'sale' AS type, id, branch_id AS "branchId",
+  business_date AS "businessDate", number AS label, '' AS detail`;
 
 /** Joins each sale of the period to the sums of its rows in `table`, as `parts`. */
 function joinParts(table: string, sumsSql: string, condition = 'true'): string {
@@ -26,23 +22,23 @@ function joinParts(table: string, sumsSql: string, condition = 'true'): string {
 const LINE_SUMS = `sum(net_sales) AS net_sales, sum(tax) AS tax, sum(discounts) AS discounts,
   sum(returns) AS returns, sum(cost_of_goods) AS cost_of_goods`;
 
-const SALE_LINES_SQL = describeSales(`
-  SELECT id, sales.net_sales + sales.tax + sales.rounding AS expected,
+const SALE_LINES_SQL = `
+  SELECT ${SALE_DESCRIPTION}, sales.net_sales + sales.tax + sales.rounding AS expected,
     coalesce(parts.net_sales + parts.tax, 0) + sales.rounding AS actual
   ${joinParts('sale_lines', LINE_SUMS)}
     AND (sales.net_sales, sales.tax, sales.discounts, sales.returns, sales.cost_of_goods)
-      IS DISTINCT FROM (parts.net_sales, parts.tax, parts.discounts, parts.returns, parts.cost_of_goods)`);
+      IS DISTINCT FROM (parts.net_sales, parts.tax, parts.discounts, parts.returns, parts.cost_of_goods)`;
 
-const SALE_PAYMENTS_SQL = describeSales(`
-  SELECT id, net_sales + tax + rounding AS expected, coalesce(parts.amount, 0) AS actual
+const SALE_PAYMENTS_SQL = `
+  SELECT ${SALE_DESCRIPTION}, net_sales + tax + rounding AS expected, coalesce(parts.amount, 0) AS actual
   ${joinParts('payments', 'sum(net_amount) AS amount')}
-    AND net_sales + tax + rounding <> coalesce(parts.amount, 0)`);
+    AND net_sales + tax + rounding <> coalesce(parts.amount, 0)`;
 
 // The header's cost stands for its lines' costs, with which the first check compares it.
-const SALE_COSTS_SQL = describeSales(`
-  SELECT id, cost_of_goods AS expected, coalesce(parts.cost, 0) AS actual
+const SALE_COSTS_SQL = `
+  SELECT ${SALE_DESCRIPTION}, cost_of_goods AS expected, coalesce(parts.cost, 0) AS actual
   ${joinParts('stock_movements', '-sum(value) AS cost', `reason IN ('sale', 'return')`)}
-    AND cost_of_goods <> coalesce(parts.cost, 0)`);
+    AND cost_of_goods <> coalesce(parts.cost, 0)`;
 
 /** A level has no date, so it is compared with the whole history. */
 const STOCK_LEVELS_SQL = `
@@ -54,8 +50,9 @@ const STOCK_LEVELS_SQL = `
   ) AS levels
   FULL JOIN (
     SELECT branch_id, item_id, sum(qty) AS qty, sum(value) AS value
-    FROM stock_movements WHERE ${filterBranches('stock_movements')}
-    GROUP BY branch_id, item_id
+    FROM stock_movements WHERE branch_id = ANY($branchIds::uuid[])
+      AND item_id IN (SELECT id FROM items WHERE business_id = $businessId)
+    GROUP BY item_id, branch_id
   ) AS moved USING (branch_id, item_id)
   JOIN items ON items.id = item_id
   WHERE coalesce(levels.qty, 0) <> coalesce(moved.qty, 0)

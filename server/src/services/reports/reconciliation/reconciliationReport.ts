@@ -13,8 +13,9 @@ import type {
   ReconciliationQuery,
   ReconciliationResponse,
 } from '../../../schemas/reports/reconciliationSchemas';
+import type { Actor } from '../../context';
 import { countRows, selectPage } from '../breakdown';
-import type { ReportContext, SqlParameters } from '../reportContext';
+import { selectReportRows, type ReportContext, type SqlParameters } from '../reportContext';
 import { filterScope } from '../sqlFragments';
 import { LEDGER_CHECK_SQL } from './ledgerChecks';
 import { DEVICES_SQL, REVIEW_CHECK_SQL } from './reviewChecks';
@@ -58,10 +59,27 @@ export function getCheckParameters({ actor, now }: ReportContext): SqlParameters
   return { now, maySeeStaff: hasPermission(actor, 'manageBusiness') };
 }
 
-async function runCheck(context: ReportContext, name: CheckName): Promise<CheckResult> {
-  const failureCount = await countRows(context, CHECK_SQL[name], getCheckParameters(context));
-  const failureStatus = name in LEDGER_CHECK_SQL ? 'failed' : 'warning';
-  return { name, status: failureCount === 0 ? 'passed' : failureStatus, failureCount };
+/** One statement, so that PostgreSQL runs the checks side by side. */
+async function runChecks(context: ReportContext, names: CheckName[]): Promise<CheckResult[]> {
+  const countSqls = names.map(
+    (name, index) =>
+      `SELECT ${index} AS index, '${name}' AS name, count(*) AS "failureCount"
+       FROM (${CHECK_SQL[name]}) AS failures`,
+  );
+  const counts = await selectReportRows<Omit<CheckResult, 'status'>>(
+    context,
+    `${countSqls.join(' UNION ALL ')} ORDER BY index`,
+    getCheckParameters(context),
+  );
+  return counts.map(({ name, failureCount }) => {
+    const failureStatus = name in LEDGER_CHECK_SQL ? 'failed' : 'warning';
+    return { name, status: failureCount === 0 ? 'passed' : failureStatus, failureCount };
+  });
+}
+
+function maySeeCheck(actor: Actor, name: CheckName): boolean {
+  const permission = CHECK_PERMISSIONS[name];
+  return !permission || hasPermission(actor, permission);
 }
 
 function getWorstStatus(checks: readonly CheckResult[]): CheckResult['status'] {
@@ -77,11 +95,11 @@ export async function getReconciliation(
   const { actor } = context;
   assertPermission(actor, REPORT_PERMISSIONS[report ?? 'reconciliation']);
 
-  const checks: CheckResult[] = [];
-  for (const name of report ? REPORT_CHECKS[report] : CHECK_NAMES) {
-    const permission = CHECK_PERMISSIONS[name];
-    if (!permission || hasPermission(actor, permission)) checks.push(await runCheck(context, name));
-  }
+  const names = report ? REPORT_CHECKS[report] : CHECK_NAMES;
+  const checks = await runChecks(
+    context,
+    names.filter((name) => maySeeCheck(actor, name)),
+  );
   const receiptCount = hasPermission(actor, 'viewSalesReports')
     ? await countRows(context, `SELECT FROM sales WHERE ${filterScope('sales')}`)
     : undefined;

@@ -1,13 +1,13 @@
 import { RETENTION_DAYS } from '../../../domain/limits';
 import type { REVIEW_CHECKS } from '../../../domain/reports/definitions';
 import { filterBranches, filterScope, IN_PERIOD, UP_TO_END } from '../sqlFragments';
+import { NUMBER_GAPS_SQL } from './numberGaps';
 
 // Each query selects the records that need a review, with the columns of `Failure`.
 
 const NO_AMOUNTS = 'NULL::numeric AS expected, NULL::numeric AS actual';
 
-/** When the period ends in the last of the branches. */
-const PERIOD_END_SQL = '(SELECT max(ends_at) FROM unnest($branchEnds::timestamptz[]) AS ends_at)';
+const PERIOD_END_SQL = '$periodEnd::timestamptz';
 
 /** The business date of an instant, measured from the end of the period. */
 function selectLocalDate(instantSql: string): string {
@@ -56,41 +56,6 @@ const FLAGGED_SALES_SQL = `
   SELECT 'sale' AS type, id, branch_id AS "branchId", business_date AS "businessDate",
     number AS label, array_to_string(flags, ',') AS detail, NULL::numeric AS expected, total AS actual
   FROM sales WHERE ${filterScope('sales')} AND flags <> '{}' AND reviewed_at IS NULL`;
-
-// These read and write the format of `formatSaleNumber`: a series, then a counter from 1.
-const SERIES_SQL = `rtrim(number, '0123456789')`;
-const COUNTER_SQL = `split_part(number, '-', 3)::bigint`;
-const HAS_COUNTER = String.raw`number ~ '^\w+-\w+-\d{1,15}\Z'`;
-
-function formatNumber(counterSql: string): string {
-  return `series || to_char(${counterSql}, 'FM999999999990000')`;
-}
-
-/** The last counter of the series before the gap, which may lie outside the period. */
-const COUNTER_BEFORE_GAP_SQL = `coalesce(nullif(previous_counter, 0), (
-  SELECT max(${COUNTER_SQL}) FROM sales
-  WHERE business_id = $businessId AND kind = 'sale'
-    AND upper(number) ~>=~ upper(series || '0') AND upper(number) ~<~ upper(series || ':')
-    AND CASE WHEN ${HAS_COUNTER} THEN ${COUNTER_SQL} < counter END
-), 0)`;
-
-/** A gap belongs to the sale that follows it. */
-const NUMBER_GAPS_SQL = `
-  SELECT 'sale' AS type, id, branch_id AS "branchId", business_date AS "businessDate",
-    ${formatNumber(`${COUNTER_BEFORE_GAP_SQL} + 1`)} AS label,
-    ${formatNumber('counter - 1')} AS detail, ${NO_AMOUNTS}
-  FROM (
-    SELECT *, lag(counter, 1, 0::bigint) OVER (PARTITION BY series ORDER BY counter) AS previous_counter
-    FROM (
-      SELECT id, branch_id, business_date, ${SERIES_SQL} AS series, ${COUNTER_SQL} AS counter
-      FROM sales WHERE ${filterScope('sales')} AND kind = 'sale' AND ${HAS_COUNTER}
-    ) AS numbers
-  ) AS sequenced
-  WHERE counter > previous_counter + 1 AND NOT EXISTS (
-    -- OFFSET 0 keeps this one index lookup for each gap.
-    SELECT FROM sales
-    WHERE business_id = $businessId AND upper(number) = upper(${formatNumber('counter - 1')}) OFFSET 0
-  )`;
 
 const OPEN_SHIFTS_SQL = `
   SELECT 'shift' AS type, shifts.id, branch_id AS "branchId",
