@@ -99,7 +99,7 @@ test.describe('as the Owner', () => {
     await captureLoaded(page, 'doctor-statement');
     await page.goBack();
     await page
-      .getByRole('button', { name: /Record payout|Catat pembayaran/ })
+      .getByRole('button', { name: /Record payout|Bayar jasa/ })
       .first()
       .click();
     await captureLoaded(page, 'payout');

@@ -232,7 +232,7 @@ export const messages: typeof en.messages = {
     },
   },
   payout: {
-    title: 'Catat pembayaran',
+    title: 'Bayar jasa',
     owedToday: 'terutang hari ini',
     owedHere: '{{amount}} terutang di cabang ini',
     exceedsOwed: 'Ini melebihi {{amount}} yang terutang di cabang ini.',

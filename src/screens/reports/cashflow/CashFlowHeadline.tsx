@@ -10,6 +10,8 @@ import type { PanelProps } from '@/reports/definition';
 import { describeCashFlow } from '@/reports/sentences';
 import { useIsWideLayout } from '@/theme';
 
+const BAR_LABEL_DIGITS = 3;
+
 export function CashFlowHeadline({ report, onExplain }: PanelProps<'cashflow'>): ReactElement {
   const wording = useWording(report.period);
   const { t, format } = wording;
@@ -45,7 +47,9 @@ export function CashFlowHeadline({ report, onExplain }: PanelProps<'cashflow'>):
         label={t('reports.titles.cashflow')}
         steps={steps}
         formatValue={(value) => format.money(value)}
-        formatBarValue={(value) => format.amount(value, { compact: true })}
+        formatBarValue={(value) =>
+          format.amount(Number(value.toPrecision(BAR_LABEL_DIGITS)), { compact: true })
+        }
         height={isWide ? WIDE_CHART_HEIGHT : undefined}
       />
     </Card>

@@ -1,3 +1,4 @@
+import { CASH_FLOW_CLASSES, type CashFlowClass } from '@domain/reports/definitions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,11 +7,19 @@ import { StatementRows, type StatementRow } from '@/components/reports/Statement
 import { useOpenRecords } from '@/components/reports/useOpenRecords';
 import type { PanelProps } from '@/reports/definition';
 import { getCashClassLabel } from '@/reports/rowLabels';
+import { useIsWideLayout } from '@/theme';
 
 export function CashStatement({ report, query, onExplain }: PanelProps<'cashflow'>): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const openRecords = useOpenRecords('cashflow', query);
-  const classRows = useReportRows('cashflow', { ...query, groupBy: 'class' }).data?.rows;
+  // The comparison period can have classes that this one lacks, and its column must add up too.
+  const comparison = useReportRows('cashflow', {
+    ...query,
+    ...report.comparisonPeriod,
+    groupBy: 'class',
+  });
+  const comparisonRows = comparison.isPlaceholderData ? undefined : comparison.data?.rows;
 
   function createBalanceRow(figure: 'openingBalance' | 'closingBalance'): StatementRow {
     return {
@@ -23,19 +32,22 @@ export function CashStatement({ report, query, onExplain }: PanelProps<'cashflow
     };
   }
 
-  const flowRows = report.statement.map(({ cashClass, amount }) => {
-    const label = getCashClassLabel(cashClass, t);
+  function createFlowRow(key: CashFlowClass): StatementRow {
+    const label = getCashClassLabel(key, t);
     return {
-      key: cashClass,
+      key,
       label,
-      amount,
+      amount: report.statement.find((line) => line.cashClass === key)?.amount ?? 0,
       comparisonAmount:
-        classRows?.find((row) => row.key === cashClass)?.comparisonValue ?? undefined,
+        comparisonRows && (comparisonRows.find((row) => row.key === key)?.netCashFlow ?? 0),
       isLevel: false,
-      onPress: () =>
-        openRecords({ groupBy: 'class', key: cashClass, title: label, figure: 'netCashFlow' }),
+      onPress: () => openRecords({ groupBy: 'class', key, title: label, figure: 'netCashFlow' }),
     };
-  });
+  }
+
+  const flowRows = CASH_FLOW_CLASSES.map(createFlowRow).filter(
+    (row) => row.amount !== 0 || (isWide && row.comparisonAmount),
+  );
   const rows = [
     createBalanceRow('openingBalance'),
     ...flowRows,

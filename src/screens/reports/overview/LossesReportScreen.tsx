@@ -45,7 +45,7 @@ export function LossesReportScreen(): ReactElement {
               tone="warning"
               title={t(`reports.figures.${figure}`)}
               subtitle={t('reports.losses.shareOfSales', { share: format.percent(share) })}
-              value={format.money(report.totals[figure])}
+              value={format.amount(report.totals[figure])}
               trailing={<FigureChange figure={figure} report={report} />}
               onPress={() => navigation.navigate('SalesReport', { view: figure })}
             />
@@ -73,7 +73,7 @@ export function LossesReportScreen(): ReactElement {
           tone="error"
           title={t('reports.figures.drawerDifference')}
           subtitle={t('reports.losses.drawer')}
-          value={format.money(drawerDifference, { signed: true })}
+          value={format.amount(drawerDifference, { signed: true })}
           valueTone={drawerDifference < 0 ? 'error' : 'default'}
           onPress={() => navigation.navigate('CashFlowReport', { view: 'shifts' })}
         />
@@ -82,7 +82,7 @@ export function LossesReportScreen(): ReactElement {
           tone="error"
           title={t('reports.figures.stockLosses')}
           subtitle={t('reports.losses.stock')}
-          value={format.money(stockLosses)}
+          value={format.amount(stockLosses)}
           trailing={<FigureChange figure="stockLosses" report={report} />}
           onPress={() => openProfitRecords({ figure: 'stockLosses' })}
         />

@@ -8,7 +8,7 @@ import { RankedRow } from '@/components/reports/RankedRow';
 import { ResultView } from '@/components/reports/ResultView';
 import { useOpenRecords } from '@/components/reports/useOpenRecords';
 import { useWording } from '@/components/reports/useWording';
-import { Grid, ListCard, ListRow, SectionHeader, SegmentedControl, Stack } from '@/components/ui';
+import { Grid, ListCard, ListRow, Row, SectionHeader, SelectPill, Stack } from '@/components/ui';
 import type { PanelProps } from '@/reports/definition';
 import { formatComparisonPeriod } from '@/reports/periodLabels';
 import { getRowLabel } from '@/reports/rowLabels';
@@ -77,12 +77,15 @@ export function SalesMovers({ query }: PanelProps<'sales'>): ReactElement {
 
   return (
     <>
-      <SegmentedControl
-        label={t('reports.sales.moversBy')}
-        options={MOVER_BREAKDOWNS.map((value) => ({ value, label: t(`reports.views.${value}`) }))}
-        value={groupBy}
-        onChange={setGroupBy}
-      />
+      <Row>
+        <SelectPill
+          icon="layers-outline"
+          label={t('reports.sales.moversBy')}
+          options={MOVER_BREAKDOWNS.map((value) => ({ value, label: t(`reports.views.${value}`) }))}
+          value={groupBy}
+          onChange={setGroupBy}
+        />
+      </Row>
       <MoverLists key={groupBy} query={{ ...query, groupBy }} />
     </>
   );
