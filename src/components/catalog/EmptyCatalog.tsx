@@ -1,4 +1,4 @@
-import { getItemPermission } from '@domain/catalog/itemRules';
+import { getItemPermission, isStockedType } from '@domain/catalog/itemRules';
 import type { ItemType } from '@domain/enums';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -24,6 +24,10 @@ export function EmptyCatalog({ type, title, message }: EmptyCatalogProps): React
     icon: 'add' as const,
     onPress: () => navigation.navigate('ItemForm', { type }),
   };
+  const importAction = {
+    label: t('catalog.import'),
+    onPress: () => navigation.navigate('Import', { kind: 'items' }),
+  };
 
   return (
     <EmptyState
@@ -31,6 +35,7 @@ export function EmptyCatalog({ type, title, message }: EmptyCatalogProps): React
       title={title ?? t(`catalog.types.${type}.emptyTitle`)}
       message={message ?? t(`catalog.types.${type}.emptyMessage`)}
       action={canAdd ? addAction : undefined}
+      secondaryAction={isStockedType(type) ? importAction : undefined}
     />
   );
 }

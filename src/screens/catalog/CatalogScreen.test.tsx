@@ -22,6 +22,16 @@ it('offers to add the first product', async () => {
   ]);
 });
 
+it('offers to import a spreadsheet into an empty catalog', async () => {
+  const { navigation } = await renderScreen(CatalogScreen);
+
+  await pressControl('button', 'Import a spreadsheet');
+
+  expect(navigation.actions).toMatchObject([
+    { payload: { name: 'Import', params: { kind: 'items' } } },
+  ]);
+});
+
 it('lists the unarchived products with their price and stock', async () => {
   await renderScreen(CatalogScreen, { records });
 

@@ -80,6 +80,11 @@ export function CatalogScreen({ navigation, route }: ScreenProps<'Catalog'>): Re
 
   const actions = (
     <>
+      <IconButton
+        icon="swap-vertical"
+        label={t('imports.title')}
+        onPress={() => navigation.navigate('Import', { kind: 'items' })}
+      />
       {can(getItemPermission(type)) && (
         <IconButton
           icon="add"
