@@ -14,6 +14,7 @@ describe('the same rows saved in other ways', () => {
     ['other header case and spacing', ' NAME , Price (USD)\nCafé,12.50'],
     ['a title row', 'Products, March\n\nname;price\nCafé;12.50'],
     ['blank rows', 'name,price\n\n,\nCafé,12.50\n,\n'],
+    ['a ruled row', 'name,price\n----,----\nCafé,12.50\n===='],
     ['a repeated header', 'name,price\nCafé,12.50\nname,price'],
     ['a BOM and CRLF', '\uFEFFname,price\r\nCafé,12.50\r\n'],
     ['a currency symbol', 'name,price\nCafé,$12.50'],
@@ -46,7 +47,10 @@ describe('a number with two readings', () => {
     expect(question).toMatchObject({
       parameter: 'decimalSeparator',
       example: { rowNumber: 2, value: '1.250' },
-      choices: [{ value: '.', reading: '1.25' }, { value: ',', reading: '1250' }],
+      choices: [
+        { value: '.', reading: '1.25' },
+        { value: ',', reading: '1250' },
+      ],
     });
   });
 
@@ -67,7 +71,10 @@ describe('a number with two readings', () => {
   });
 
   it('has one reading in a numeric XLSX cell', async () => {
-    const file = buildWorkbook([['name', 'price', 'stock'], ['Kibble', 12, 1.125]]);
+    const file = buildWorkbook([
+      ['name', 'price', 'stock'],
+      ['Kibble', 12, 1.125],
+    ]);
 
     expect((await previewItems(business, file)).rows).toMatchObject([{ qty: 1.125 }]);
   });
@@ -78,15 +85,35 @@ describe('a file that is refused', () => {
 
   it.each([
     ['an image', 422, 'not_a_spreadsheet', () => Buffer.from('89504e470d0a1a0a0000000d', 'hex')],
-    ['a truncated workbook', 422, 'not_a_spreadsheet', () => buildWorkbook([['a']]).subarray(0, 90)],
+    [
+      'a truncated workbook',
+      422,
+      'not_a_spreadsheet',
+      () => buildWorkbook([['a']]).subarray(0, 90),
+    ],
     ['only a header', 422, 'empty_file', () => 'name,price\n'],
     ['an unclosed quote', 422, 'malformed_csv', () => 'name,price\n"Ball,5\nBone,6'],
     ['50,001 rows', 413, 'too_many_rows', () => `name,price\n${'Ball,5\n'.repeat(50_001)}`],
     ['over 20 MB', 413, 'body_too_large', () => Buffer.alloc(20 * 1024 * 1024 + 1, 'a')],
     ['over 1,000 columns', 413, 'sheet_too_large', () => `name${',a'.repeat(1_000)}\nBall`],
-    ['a workbook of over 100 MB unpacked', 413, 'sheet_too_large', () => packWorkbook(' '.repeat(101 * 1024 * 1024))],
-    ['a workbook with a distant cell', 413, 'sheet_too_large', () => packWorkbook(`<row r="1000000">${cell('ZZ1000000')}</row>`)],
-    ['a workbook with an impossible row', 422, 'not_a_spreadsheet', () => packWorkbook('<row r="9999999999"/>')],
+    [
+      'a workbook of over 100 MB unpacked',
+      413,
+      'sheet_too_large',
+      () => packWorkbook(' '.repeat(101 * 1024 * 1024)),
+    ],
+    [
+      'a workbook with a distant cell',
+      413,
+      'sheet_too_large',
+      () => packWorkbook(`<row r="1000000">${cell('ZZ1000000')}</row>`),
+    ],
+    [
+      'a workbook with an impossible row',
+      422,
+      'not_a_spreadsheet',
+      () => packWorkbook('<row r="9999999999"/>'),
+    ],
   ])('%s answers %i %s', async (_case, status, code, createFile) => {
     const response = await importItems(business, createFile());
 

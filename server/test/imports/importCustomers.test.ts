@@ -1,5 +1,11 @@
 import { addCustomer, addPet } from '../support/customerFixtures';
-import { buildWorkbook, importCustomers, listByName, previewCustomers, uploadFile } from '../support/importFixtures';
+import {
+  buildWorkbook,
+  importCustomers,
+  listByName,
+  previewCustomers,
+  uploadFile,
+} from '../support/importFixtures';
 import { addStaff, createTestBusiness } from '../support/testBusiness';
 
 const FILE = [
@@ -39,7 +45,9 @@ describe('importing customers', () => {
 
     await importCustomers(business, 'Name,Phone,Email\nDewi,+62 812-0000-0001,dewi@example.com');
 
-    expect(await listByName(business, 'customer')).toMatchObject([{ id, email: 'dewi@example.com' }]);
+    expect(await listByName(business, 'customer')).toMatchObject([
+      { id, email: 'dewi@example.com' },
+    ]);
   });
 
   it.each([
@@ -62,9 +70,14 @@ describe('importing customers', () => {
   it("reads a vendor's first name, last name and marketing consent", async () => {
     const business = await createTestBusiness();
 
-    await importCustomers(business, 'First Name,Last Name,Accepts Email Marketing\nDewi,Lestari,no');
+    await importCustomers(
+      business,
+      'First Name,Last Name,Accepts Email Marketing\nDewi,Lestari,no',
+    );
 
-    expect(await listByName(business, 'customer')).toMatchObject([{ name: 'Dewi Lestari', noMarketing: true }]);
+    expect(await listByName(business, 'customer')).toMatchObject([
+      { name: 'Dewi Lestari', noMarketing: true },
+    ]);
   });
 
   it('never removes an opt-out because of a consent column', async () => {
@@ -91,6 +104,14 @@ describe('importing customers', () => {
     expect(errors).toMatchObject([{ rowNumber: 3, code }]);
   });
 
+  it('reads a weight that is written with its unit', async () => {
+    const business = await createTestBusiness();
+
+    await importCustomers(business, 'Owner;Pet;Weight\nDewi;Bruno;11,5 kg');
+
+    expect(await listByName(business, 'pet')).toMatchObject([{ weightKg: 11.5 }]);
+  });
+
   it('is only for an Owner', async () => {
     const cashier = await addStaff(await createTestBusiness(), 'cashier');
 
@@ -113,7 +134,14 @@ describe('a birth date', () => {
   it.each([
     ['the answer', DATE_FILE, { dateOrder: 'dayFirst' }],
     ['the other dates of its column', `${DATE_FILE}\nAgus,Milo,25/12/2019`, {}],
-    ['an XLSX date cell', buildWorkbook([['Owner', 'Pet', 'DOB'], ['Dewi', 'Bruno', { dateSerial: 43_862 }]]), {}],
+    [
+      'an XLSX date cell',
+      buildWorkbook([
+        ['Owner', 'Pet', 'DOB'],
+        ['Dewi', 'Bruno', { dateSerial: 43_862 }],
+      ]),
+      {},
+    ],
   ])('follows %s', async (_case, file, query) => {
     const { rows } = await previewCustomers(await createTestBusiness(), file, query);
 
@@ -124,7 +152,12 @@ describe('a birth date', () => {
 describe('the customer export', () => {
   async function exportSample() {
     const business = await createTestBusiness();
-    const customerId = await addCustomer(business, { name: '=1+1', phone: '+6281200000001', notes: 'Two\nlines', noMarketing: true });
+    const customerId = await addCustomer(business, {
+      name: '=1+1',
+      phone: '+6281200000001',
+      notes: 'Two\nlines',
+      noMarketing: true,
+    });
     await addPet(business, { customerId, weightKg: 1.125, birthDate: '2020-02-01' });
     await addPet(business, { customerId, deceased: true });
     await addCustomer(business, { name: 'Budi' });

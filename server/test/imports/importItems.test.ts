@@ -1,4 +1,10 @@
-import { createPackage, createProduct, createService, getStock, listMovements } from '../support/catalogFixtures';
+import {
+  createPackage,
+  createProduct,
+  createService,
+  getStock,
+  listMovements,
+} from '../support/catalogFixtures';
 import { importItems, listByName, previewItems, uploadFile } from '../support/importFixtures';
 import { completeSale } from '../support/saleFixtures';
 import { addBranch, addStaff, createTestBusiness } from '../support/testBusiness';
@@ -45,10 +51,20 @@ describe('a first import', () => {
     expect(await listByName(business, 'item')).toMatchObject([{ sku: '0042' }, { sku: '42' }]);
   });
 
+  it('restores a barcode that a data tool wrote as a float', async () => {
+    const file = 'name,barcode,price\nBall,8998866605151.0,5000';
+
+    const { rows } = await previewItems(await createTestBusiness(), file);
+
+    expect(rows).toMatchObject([{ barcode: '8998866605151' }]);
+  });
+
   it('reads the columns that the user chose', async () => {
     const business = await createTestBusiness();
 
-    const preview = await previewItems(business, 'Betrag,Artikel\n5000,Ball', { columns: 'name:1,price:0' });
+    const preview = await previewItems(business, 'Betrag,Artikel\n5000,Ball', {
+      columns: 'name:1,price:0',
+    });
 
     expect(preview.rows).toMatchObject([{ name: 'Ball', price: 5_000 }]);
   });
@@ -109,7 +125,11 @@ describe('a repeated import', () => {
 
     await importItems(business, 'Name,SKU,Price,Stock\nKibble,K1,100000,8');
 
-    expect((await listMovements(itemId)).at(-1)).toEqual({ reason: 'count', qty: 3, value: 180_000 });
+    expect((await listMovements(itemId)).at(-1)).toEqual({
+      reason: 'count',
+      qty: 3,
+      value: 180_000,
+    });
   });
 
   it('keeps the sales made since when asked to keep stock', async () => {
@@ -127,7 +147,10 @@ describe('a repeated import', () => {
 
     await importItems(business, KIBBLE_FILE, { branch: await addBranch(business) });
 
-    expect(await listMovements(itemId)).toMatchObject([{ reason: 'opening' }, { reason: 'opening' }]);
+    expect(await listMovements(itemId)).toMatchObject([
+      { reason: 'opening' },
+      { reason: 'opening' },
+    ]);
   });
 
   it('reports a name that two stored items have', async () => {
@@ -169,7 +192,9 @@ describe('invalid rows', () => {
   it('numbers rows as a spreadsheet does, and names the column and value', async () => {
     const preview = await previewItems(await createTestBusiness(), FILE);
 
-    expect(preview.errors).toMatchObject([{ rowNumber: 4, message: 'Price "free" is not a number' }]);
+    expect(preview.errors).toMatchObject([
+      { rowNumber: 4, message: 'Price "free" is not a number' },
+    ]);
   });
 
   it('refuses the whole file', async () => {
@@ -195,7 +220,9 @@ describe('access', () => {
     const business = await createTestBusiness();
     const cashier = await addStaff(business, 'cashier');
 
-    const response = await uploadFile(cashier, '/imports/items', KIBBLE_FILE, { branch: business.branchId });
+    const response = await uploadFile(cashier, '/imports/items', KIBBLE_FILE, {
+      branch: business.branchId,
+    });
 
     expect(response.status).toBe(403);
   });
@@ -203,7 +230,9 @@ describe('access', () => {
   it("answers 404 for another business's branch", async () => {
     const other = await createTestBusiness();
 
-    const response = await importItems(await createTestBusiness(), KIBBLE_FILE, { branch: other.branchId });
+    const response = await importItems(await createTestBusiness(), KIBBLE_FILE, {
+      branch: other.branchId,
+    });
 
     expect(response.status).toBe(404);
   });
@@ -213,7 +242,9 @@ describe('access', () => {
     await createService(business, { name: 'Bath' });
     const inventory = await addStaff(business, 'inventory');
 
-    const { body } = await uploadFile(inventory, '/imports/items', 'Name,Price\nBath,1000', { branch: business.branchId });
+    const { body } = await uploadFile(inventory, '/imports/items', 'Name,Price\nBath,1000', {
+      branch: business.branchId,
+    });
 
     expect(body.details.errors).toMatchObject([{ code: 'owner_only' }]);
   });

@@ -4,7 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { isConnectionError } from '@/api/client';
 import { useCustomerSummary } from '@/api/customers';
-import { Banner, Button, Card, Divider, ErrorBanner, FittedText, Row, SkeletonCard, Stack, Text } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  Divider,
+  ErrorBanner,
+  FittedText,
+  Row,
+  SkeletonCard,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
 import { useIsPending } from '@/sync/hooks';
@@ -12,7 +23,9 @@ import { useIsPending } from '@/sync/hooks';
 function Figure({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <Stack accessible role="group" aria-label={`${label}: ${value}`} flex gap="none">
-      <Text variant="caption" tone="muted">{label}</Text>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
       <FittedText variant="section">{value}</FittedText>
     </Stack>
   );
@@ -31,12 +44,19 @@ export function CustomerFigures({ customerId }: { customerId: string }): ReactEl
   if (!data && isConnectionError(error)) {
     return <Banner icon="cloud-offline-outline" message={t('customers.detail.figuresOffline')} />;
   }
-  if (!data) return error ? <ErrorBanner error={error} onRetry={refetch} /> : <SkeletonCard bodyHeight={96} />;
+  if (!data)
+    return error ? (
+      <ErrorBanner error={error} onRetry={refetch} />
+    ) : (
+      <SkeletonCard bodyHeight={96} />
+    );
 
-  const lastVisit = data.lastVisitDate ? format.date(data.lastVisitDate) : t('customers.detail.neverVisited');
+  const lastVisit = data.lastVisitDate
+    ? format.date(data.lastVisitDate)
+    : t('customers.detail.neverVisited');
   return (
     <Card>
-      <Row align="flex-start">
+      <Row>
         <Figure label={t('customers.detail.totalSpend')} value={format.money(data.totalSpend)} />
       </Row>
       <Divider />
@@ -44,10 +64,24 @@ export function CustomerFigures({ customerId }: { customerId: string }): ReactEl
         <Figure label={t('customers.detail.visits')} value={format.quantity(data.visitCount)} />
         <Figure label={t('customers.detail.lastVisit')} value={lastVisit} />
       </Row>
-      {!can('viewAllBranches') && <Text variant="caption" tone="muted">{t('customers.detail.ownBranches')}</Text>}
-      {savedAt && <Text variant="caption" tone="warning">{t('customers.detail.figuresAsOf', { time: format.dateTime(savedAt) })}</Text>}
+      {!can('viewAllBranches') && (
+        <Text variant="caption" tone="muted">
+          {t('customers.detail.ownBranches')}
+        </Text>
+      )}
+      {savedAt && (
+        <Text variant="caption" tone="warning">
+          {t('customers.detail.figuresAsOf', { time: format.dateTime(savedAt) })}
+        </Text>
+      )}
       {data.visitCount > 0 && (
-        <Button size="small" variant="secondary" icon="receipt-outline" label={t('customers.detail.transactions')} onPress={() => navigation.navigate('Transactions', { customerId })} />
+        <Button
+          size="small"
+          variant="secondary"
+          icon="receipt-outline"
+          label={t('customers.detail.transactions')}
+          onPress={() => navigation.navigate('Transactions', { customerId })}
+        />
       )}
     </Card>
   );

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRunImport, type ImportFile, type ImportOptions, type ImportResult } from '@/api/imports';
+import {
+  useRunImport,
+  type ImportFile,
+  type ImportOptions,
+  type ImportResult,
+} from '@/api/imports';
 import { OnlineSubmitButton } from '@/components/sync/OnlineSubmitButton';
 import { Banner, Button, Card, SelectField, SwitchField } from '@/components/ui';
 import { useFormat } from '@/i18n';
@@ -30,7 +35,16 @@ function countWrites(preview: ImportResult): number {
   return groups.reduce((sum, { create = 0, update = 0 }) => sum + create + update, 0);
 }
 
-export function ReviewStep({ file, options, preview, isOutdated, onOptionsChange, onEditColumns, onImported, onBack }: ReviewStepProps): ReactElement {
+export function ReviewStep({
+  file,
+  options,
+  preview,
+  isOutdated,
+  onOptionsChange,
+  onEditColumns,
+  onImported,
+  onBack,
+}: ReviewStepProps): ReactElement {
   const { t } = useTranslation();
   const { quantity } = useFormat();
   const { mutateAsync, isPending } = useRunImport(file);
@@ -38,7 +52,9 @@ export function ReviewStep({ file, options, preview, isOutdated, onOptionsChange
   const { invalidRowCount } = preview;
   const items = preview.kind === 'items' ? preview : null;
   const hasWrites = countWrites(preview) > 0;
-  const ignoredHeaders = preview.columns.filter(({ field, samples }) => !field && samples.length > 0).map(({ header }) => header);
+  const ignoredHeaders = preview.columns
+    .filter(({ field, samples }) => !field && samples.length > 0)
+    .map(({ header }) => header);
 
   async function runImport(): Promise<void> {
     const skipInvalidRows = invalidRowCount > 0 ? 'true' : 'false';
@@ -46,36 +62,74 @@ export function ReviewStep({ file, options, preview, isOutdated, onOptionsChange
   }
 
   const footer = hasWrites ? (
-    <OnlineSubmitButton label={invalidRowCount > 0 ? t('imports.review.importValid') : t('imports.review.import')} loading={isOutdated} onPress={runImport} />
+    <OnlineSubmitButton
+      label={invalidRowCount > 0 ? t('imports.review.importValid') : t('imports.review.import')}
+      loading={isOutdated}
+      onPress={runImport}
+    />
   ) : (
     <Button label={t('imports.file.pickAnother')} variant="secondary" onPress={onBack} />
   );
   return (
-    <ImportStep step="review" heading={t('imports.review.heading')} fileName={file.name} footer={footer} onBack={isPending ? () => undefined : onBack}>
-      {items?.vendor && <Banner tone="success" message={t('imports.review.vendor', { vendor: VENDOR_NAMES[items.vendor], branch: branchName })} />}
+    <ImportStep
+      step="review"
+      heading={t('imports.review.heading')}
+      fileName={file.name}
+      footer={footer}
+      onBack={isPending ? () => undefined : onBack}
+    >
+      {items?.vendor && (
+        <Banner
+          tone="success"
+          message={t('imports.review.vendor', {
+            vendor: VENDOR_NAMES[items.vendor],
+            branch: branchName,
+          })}
+        />
+      )}
       {!hasWrites && invalidRowCount === 0 && <Banner message={t('imports.review.nothingToDo')} />}
       <ImportCounts result={preview} />
       {items && items.locations.length > 1 && (
-        <SelectField label={t('imports.review.location')} options={items.locations.map((value) => ({ value, label: value }))} value={items.location} onChange={(location) => onOptionsChange({ location })} />
+        <SelectField
+          label={t('imports.review.location')}
+          options={items.locations.map((value) => ({ value, label: value }))}
+          value={items.location}
+          onChange={(location) => onOptionsChange({ location })}
+        />
       )}
       {items && items.stockChangeCount > 0 && (
-        <Card padding="md">
+        <Card>
           <SwitchField
             label={t('imports.review.replaceStock')}
-            hint={t('imports.review.replaceStockHint', { count: items.stockChangeCount, total: quantity(items.stockChangeCount), branch: branchName })}
+            hint={t('imports.review.replaceStockHint', {
+              count: items.stockChangeCount,
+              total: quantity(items.stockChangeCount),
+              branch: branchName,
+            })}
             value={options.keepStock !== 'true'}
             onChange={(isOn) => onOptionsChange({ keepStock: isOn ? 'false' : 'true' })}
           />
         </Card>
       )}
       {invalidRowCount > 0 && (
-        <Banner tone="warning" title={t('imports.review.invalidRows', { count: invalidRowCount, total: quantity(invalidRowCount) })} message={t('imports.review.invalidRowsHint')} />
+        <Banner
+          tone="warning"
+          title={t('imports.review.invalidRows', {
+            count: invalidRowCount,
+            total: quantity(invalidRowCount),
+          })}
+          message={t('imports.review.invalidRowsHint')}
+        />
       )}
       <ProblemRows preview={preview} />
       {preview.columns.length > 0 && (
         <Banner
           icon="grid-outline"
-          message={ignoredHeaders.length > 0 ? t('imports.review.ignoredColumns', { headers: ignoredHeaders.join(', ') }) : t('imports.review.allColumns')}
+          message={
+            ignoredHeaders.length > 0
+              ? t('imports.review.ignoredColumns', { headers: ignoredHeaders.join(', ') })
+              : t('imports.review.allColumns')
+          }
           action={{ label: t('imports.review.editColumns'), onPress: onEditColumns }}
         />
       )}

@@ -27,7 +27,7 @@ export function PetAvatar({ pet, size = 40 }: PetAvatarProps): ReactElement {
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       <Avatar name={pet?.name ?? ''} icon="paw" tone={tone} size={size} />
-      {pet?.photoUrl && <PhotoLayer photoUrl={pet.photoUrl} label={pet.name} />}
+      {pet?.photoUrl && <PhotoLayer key={pet.photoUrl} photoUrl={pet.photoUrl} label={pet.name} />}
     </View>
   );
 }

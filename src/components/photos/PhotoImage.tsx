@@ -16,7 +16,7 @@ export function PhotoImage({ style, ...layerProps }: PhotoImageProps): ReactElem
   return (
     <View style={[styles.frame, style]}>
       <Icon name="image-outline" size={28} tone="muted" />
-      <PhotoLayer {...layerProps} />
+      <PhotoLayer key={layerProps.photoUrl} {...layerProps} />
     </View>
   );
 }

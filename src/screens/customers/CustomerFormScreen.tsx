@@ -9,15 +9,30 @@ import { z } from 'zod';
 import { MissingRecordScreen } from '@/components/customers/MissingRecordScreen';
 import { pickEditedFields } from '@/components/customers/pickEditedFields';
 import { useCustomerWithPhone } from '@/components/customers/useCustomerWithPhone';
-import { Banner, Button, Card, FormSwitchField, FormTextField, Screen, useUnsavedChangesGuard, useZodForm } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  FormSwitchField,
+  FormTextField,
+  Screen,
+  useUnsavedChangesGuard,
+  useZodForm,
+} from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 import { useRecord, useSyncActions } from '@/sync/hooks';
 
 const formSchema = customerFields.extend({
-  email: z.string().transform((text) => text.trim() || null).pipe(customerFields.shape.email),
+  email: z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(customerFields.shape.email),
 });
 
-export function CustomerFormScreen({ navigation, route }: ScreenProps<'CustomerForm'>): ReactElement {
+export function CustomerFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'CustomerForm'>): ReactElement {
   const { t } = useTranslation();
   const { enqueueMutation } = useSyncActions();
   const editedId = route.params?.customerId;
@@ -43,7 +58,11 @@ export function CustomerFormScreen({ navigation, route }: ScreenProps<'CustomerF
 
   if (editedId && !customer) return <MissingRecordScreen title={t('customers.edit')} />;
   return (
-    <Screen title={customer ? t('customers.edit') : t('customers.new')} width="form" footer={<Button label={t('common.save')} onPress={save} />}>
+    <Screen
+      title={customer ? t('customers.edit') : t('customers.new')}
+      width="form"
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
       <FormTextField control={control} name="name" kind="name" label={t('common.name')} />
       <FormTextField control={control} name="phone" kind="phone" label={t('common.phone')} />
       {duplicate && (
@@ -56,10 +75,21 @@ export function CustomerFormScreen({ navigation, route }: ScreenProps<'CustomerF
           }}
         />
       )}
-      <FormTextField control={control} name="email" kind="email" autoComplete="off" label={t('common.email')} />
+      <FormTextField
+        control={control}
+        name="email"
+        kind="email"
+        autoComplete="off"
+        label={t('common.email')}
+      />
       <FormTextField control={control} name="notes" multiline label={t('customers.form.notes')} />
-      <Card padding="md">
-        <FormSwitchField control={control} name="noMarketing" label={t('customers.form.noMarketing')} hint={t('customers.form.noMarketingHint')} />
+      <Card>
+        <FormSwitchField
+          control={control}
+          name="noMarketing"
+          label={t('customers.form.noMarketing')}
+          hint={t('customers.form.noMarketingHint')}
+        />
       </Card>
     </Screen>
   );

@@ -7,7 +7,12 @@ import { countDecimals } from '../../domain/money';
 import { removeFormulaGuard } from '../export/csv';
 import type { ProblemInput, ProblemList } from './ProblemList';
 import { abbreviateCell, normalizeHeader, type ColumnIndexes } from './sheet/columns';
-import { inferConvention, listDateReadings, listNumberReadings, type Readings } from './sheet/readings';
+import {
+  inferConvention,
+  listDateReadings,
+  listNumberReadings,
+  type Readings,
+} from './sheet/readings';
 import type { Cell, SheetRow } from './sheet/sheetRows';
 import type { Table } from './sheet/table';
 
@@ -19,6 +24,8 @@ const BOOLEAN_NAMES = {
 const PLACEHOLDER = /^(?:[-–—]+|#?n\/a|null)$/i;
 const TEXT_FORMULA = /^="(.*)"$/;
 const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?e\+\d+$/i;
+/** How data tools write a long code that they took for a number. */
+const FLOAT_CODE = /^(\d{5,})\.0$/;
 const TOTAL_LABEL = /^(?:(?:grand|sub)[ -]?)?(?:totals?|jumlah):?$/i;
 
 export interface CellSource<Field extends string> {
@@ -35,7 +42,7 @@ interface NumberRules {
   /** Without it, any number of decimals is accepted. */
   maxDecimals?: number;
   allowNegative?: boolean;
-  currencySymbols?: readonly string[];
+  units?: readonly string[];
 }
 
 interface Ambiguity<Convention extends string> {
@@ -89,7 +96,7 @@ export class CellReader<Field extends string> {
 
   /** For a SKU, barcode or phone, whose digits a spreadsheet program may have rounded. */
   readCode(row: SheetRow, field: Field): string | undefined {
-    const code = this.readText(row, field);
+    const code = this.readText(row, field)?.replace(FLOAT_CODE, '$1');
     return code && SCIENTIFIC_NOTATION.test(code) ? this.report(row, field, 'rounded_code') : code;
   }
 
@@ -122,8 +129,7 @@ export class CellReader<Field extends string> {
             code: 'ambiguous_number',
             answer: this.source.decimalSeparator,
             fallback: this.source.defaultSeparators?.[field],
-            listReadings: (text) =>
-              listNumberReadings(removeFormulaGuard(text), rules.currencySymbols ?? []),
+            listReadings: (text) => listNumberReadings(removeFormulaGuard(text), rules.units ?? []),
           });
     if (reading === undefined) return undefined;
 

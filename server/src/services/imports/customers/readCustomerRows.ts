@@ -22,7 +22,9 @@ const PET_DETAIL_FIELDS = ['species', 'breed', 'sex', 'birthDate', 'weightKg', '
 type Reader = CellReader<CustomerField>;
 
 /** An undefined value is an empty cell. */
-export type CustomerValues = Partial<Omit<RecordOf<'customer'>, 'id' | 'createdAt'>> & { name: string };
+export type CustomerValues = Partial<Omit<RecordOf<'customer'>, 'id' | 'createdAt'>> & {
+  name: string;
+};
 export type PetValues = Partial<Omit<RecordOf<'pet'>, 'id'>> & { name: string };
 
 export interface CustomerRow extends SheetRow {
@@ -55,7 +57,7 @@ function readCustomer(reader: Reader, row: SheetRow): CustomerValues {
 }
 
 function readWeight(reader: Reader, row: SheetRow): number | undefined {
-  const rules = { max: LIMITS.qty, maxDecimals: 3 };
+  const rules = { max: LIMITS.qty, maxDecimals: 3, units: ['kg'] };
   // Other programs write an unknown weight as zero.
   const weightKg = reader.readNumber(row, 'weightKg', rules)?.toNumber() || undefined;
   const isValid = weightKg === undefined || petWeightField.safeParse(weightKg).success;

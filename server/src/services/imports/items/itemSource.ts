@@ -1,7 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { ValidationError } from '../../../domain/errors';
-import { ITEM_FIELDS, REQUIRED_FIELDS, type DecimalSeparator } from '../../../domain/imports/importFields';
+import {
+  ITEM_FIELDS,
+  REQUIRED_FIELDS,
+  type DecimalSeparator,
+} from '../../../domain/imports/importFields';
 import type { ItemImport, ItemImportQuery } from '../../../schemas/importSchemas';
 import type { CellSource } from '../CellReader';
 import type { ProblemList } from '../ProblemList';
@@ -11,6 +15,9 @@ import type { Table } from '../sheet/table';
 import { convertVendorTable, type SourceField } from './convertVendorTable';
 import { ITEM_HEADERS } from './itemHeaders';
 import { findVendorFormat, listLocations, type VendorFormat } from './vendorFormats';
+
+/** Each comparison converts the whole file, so with more locations the user is asked. */
+const MAX_COMPARED_LOCATIONS = 10;
 
 export interface ItemSource {
   cells: CellSource<SourceField>;
@@ -42,9 +49,11 @@ function chooseLocation(
   const [firstLocation = null, ...otherLocations] = locations;
   if (firstLocation === null || otherLocations.length === 0) return firstLocation;
   const firstRows = convertVendorTable(table, format, firstLocation).table.rows;
-  const isSameEverywhere = otherLocations.every((location) =>
-    isDeepStrictEqual(convertVendorTable(table, format, location).table.rows, firstRows),
-  );
+  const isSameEverywhere =
+    locations.length <= MAX_COMPARED_LOCATIONS &&
+    otherLocations.every((location) =>
+      isDeepStrictEqual(convertVendorTable(table, format, location).table.rows, firstRows),
+    );
   if (isSameEverywhere) return firstLocation;
 
   problems.addQuestion(

@@ -71,16 +71,22 @@ export function readItemRows(
 ): ItemRow[] {
   const amountRules = {
     max: toMajorUnits(LIMITS.amount, currencyExponent),
-    currencySymbols: listCurrencySymbols(currency),
+    units: listCurrencySymbols(currency),
   };
 
   return rows.map((row) => {
     reader.checkRow(row);
     const name = readName(reader, row);
-    const price = reader.readNumber(row, 'price', { ...amountRules, maxDecimals: currencyExponent });
+    const price = reader.readNumber(row, 'price', {
+      ...amountRules,
+      maxDecimals: currencyExponent,
+    });
     // An average cost often has a fraction of a minor unit, so it is rounded rather than refused.
     const cost = reader.readNumber(row, 'cost', amountRules);
-    const duration = reader.readNumber(row, 'durationMin', { max: MINUTES_PER_DAY, maxDecimals: 0 });
+    const duration = reader.readNumber(row, 'durationMin', {
+      max: MINUTES_PER_DAY,
+      maxDecimals: 0,
+    });
 
     return {
       ...row,

@@ -12,8 +12,8 @@ const MAX_CELL_LENGTH = 40;
 
 // Digits are ungrouped, grouped in threes, or grouped the Indian way (1,00,000).
 const NUMBER_PATTERNS: [DecimalSeparator, RegExp][] = [
-  ['.', /^(\d*|[1-9]\d{0,2}(?:[, ]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d+))?$/],
-  [',', /^(\d*|[1-9]\d{0,2}(?:[. ]\d{3})+)(?:,(\d+))?$/],
+  ['.', /^(\d*|[1-9]\d{0,2}(?:[, ]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d+))?(e[+-]\d\d?)?$/],
+  [',', /^(\d*|[1-9]\d{0,2}(?:[. ]\d{3})+)(?:,(\d+))?(e[+-]\d\d?)?$/],
 ];
 const NEGATIVE_FORMS = /^(?:[-−–](.+)|\((.+)\)|(.+)-)$/;
 
@@ -22,15 +22,15 @@ const YEAR_LAST_DATE = /^(\d\d?)[-/.](\d\d?)[-/.](\d{4}|\d\d)$/;
 const TIME_OF_DAY = /[T\s]\d\d?:\d\d.*$/;
 const NAMED_MONTH_FORMATS = ['d MMMM yyyy', 'MMMM d yyyy', 'd MMMM yy'];
 
-/** `currencySymbols` are dropped from either end; another currency's symbol leaves no reading. */
+/** `units`, such as a currency's symbols, are dropped. Any other unit leaves no reading. */
 export function listNumberReadings(
   cell: string,
-  currencySymbols: readonly string[],
+  units: readonly string[],
 ): Readings<DecimalSeparator> {
   const readings: Readings<DecimalSeparator> = new Map();
   if (cell.length > MAX_CELL_LENGTH) return readings;
 
-  const signedText = currencySymbols
+  const signedText = units
     .reduce((text, symbol) => text.replace(symbol.toLowerCase(), ''), cell.toLowerCase())
     .replace(/[.,]-$/, '')
     .replace(/[\s'’]+/g, ' ')
@@ -39,9 +39,9 @@ export function listNumberReadings(
   const text = (negativeText ?? signedText.replace(/^\+/, '')).trim();
 
   for (const [separator, pattern] of NUMBER_PATTERNS) {
-    const [match, whole = '', fraction = '0'] = pattern.exec(text) ?? [];
-    if (!match) continue;
-    const value = new Big(`0${whole.replace(/\D/g, '')}.${fraction}`);
+    const [match, whole = '', fraction = '0', exponent = ''] = pattern.exec(text) ?? [];
+    if (!match || match === exponent) continue;
+    const value = new Big(`0${whole.replace(/\D/g, '')}.${fraction}${exponent}`);
     readings.set(separator, (negativeText ? value.neg() : value).toFixed());
   }
   return readings;

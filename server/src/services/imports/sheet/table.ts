@@ -4,7 +4,12 @@ import type { ImportQuery } from '../../../schemas/importSchemas';
 import { countKnownHeaders, normalizeHeader, type HeaderNames } from './columns';
 import { readCsv, type HeaderCounter } from './readCsv';
 import { isZipFile, readXlsx } from './readXlsx';
-import { countFilledCells, createRowLimitError, HEADER_SEARCH_ROWS, type SheetRow } from './sheetRows';
+import {
+  countFilledCells,
+  createRowLimitError,
+  HEADER_SEARCH_ROWS,
+  type SheetRow,
+} from './sheetRows';
 
 export interface Table {
   headers: string[];
@@ -25,6 +30,11 @@ function findHeaderRow(rows: SheetRow[], countHeaders: HeaderCounter): SheetRow 
   return candidates.find((row) => countFilledCells(row.cells) > maxWidth / 2);
 }
 
+/** A row of dashes or other ruling. */
+function isSeparator({ cells }: SheetRow): boolean {
+  return cells.every((cell) => /^[-=_*`~]*$/.test(String(cell)));
+}
+
 /** Reads a CSV or XLSX file, or throws an ApiError that names why it cannot be read. */
 export async function readTable(
   bytes: Buffer,
@@ -42,7 +52,9 @@ export async function readTable(
   // Joined files and printed pages repeat the header.
   const isRepeatedHeader = ({ cells }: SheetRow): boolean =>
     headers.every((header, index) => normalizeHeader(cells[index]) === normalizeHeader(header));
-  const rows = sheet.rows.filter((row) => row.rowNumber > headerRowNumber && !isRepeatedHeader(row));
+  const rows = sheet.rows.filter(
+    (row) => row.rowNumber > headerRowNumber && !isRepeatedHeader(row) && !isSeparator(row),
+  );
 
   if (rows.length === 0) throw new ValidationError('empty_file', 'file has no rows below a header');
   if (rows.length > LIMITS.importRows) throw createRowLimitError();

@@ -1,0 +1,20 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Locator } from '@playwright/test';
+
+/** Clicks `button` and answers the file chooser that it opens. */
+export async function chooseFile(
+  button: Locator,
+  name: string,
+  content: string | Buffer,
+): Promise<void> {
+  const [chooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.click()]);
+  const mimeType = name.endsWith('.png') ? 'image/png' : 'text/csv';
+  await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
+}
+
+/** Clicks `button` and returns the text of the file that it downloads. */
+export async function downloadText(button: Locator): Promise<string> {
+  const [download] = await Promise.all([button.page().waitForEvent('download'), button.click()]);
+  return readFile(await download.path(), 'utf8');
+}
