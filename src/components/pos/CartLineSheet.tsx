@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { updateLine, type CartLine } from '@/cart/cart';
 import { cartLineForm, toDiscount, toDiscountValues } from '@/cart/cartForms';
 import type { PricedCartLine } from '@/cart/priceCart';
+import { useDoctorOptions } from '@/components/clinic/useDoctorOptions';
 import {
   Button,
   FormAmountField,
@@ -19,7 +20,6 @@ import { useCart } from '@/contexts/useCart';
 import { useFormat } from '@/i18n';
 
 import { DiscountFields } from './DiscountFields';
-import { useDoctorOptions } from './useDoctorOptions';
 
 interface CartLineSheetProps {
   pricedLine: PricedCartLine;
@@ -29,9 +29,9 @@ interface CartLineSheetProps {
 export function CartLineSheet({ pricedLine, onClose }: CartLineSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { can } = useSession();
+  const { branch, can } = useSession();
   const { updateCart } = useCart();
-  const doctorOptions = useDoctorOptions();
+  const doctorOptions = useDoctorOptions(branch.id);
   const { line, item, name, listPrice, price } = pricedLine;
   const isPriced = !line.packageCreditId;
   const canDiscount = isPriced && can('giveDiscounts');

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/api/types';
 import { addItem, sumQtyByItem } from '@/cart/cart';
+import { useDoctorOptions } from '@/components/clinic/useDoctorOptions';
 import { ChipRow, EmptyState, NoMatchState, OptionSheet, Screen } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useCart } from '@/contexts/useCart';
@@ -19,16 +20,15 @@ import { ItemGrid } from './ItemGrid';
 import { SellSearchField } from './SellSearchField';
 import { SellActions } from './SellActions';
 import { SellBanners } from './SellBanners';
-import { useDoctorOptions } from './useDoctorOptions';
 
 /** The Sell screen's catalog: search, type chips and the grid that fills the cart. */
 export function ItemBrowser(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
-  const { can } = useSession();
+  const { branch, can } = useSession();
   const { cart, updateCart } = useCart();
-  const doctorOptions = useDoctorOptions();
+  const doctorOptions = useDoctorOptions(branch.id);
   const [query, setQuery] = useState('');
   const [type, setType] = useState<ItemType | 'all'>('all');
   const [serviceAwaitingDoctor, setServiceAwaitingDoctor] = useState<Item | null>(null);
