@@ -60,10 +60,7 @@ test("acceptance check 9: a sale made offline survives a reload and reaches the 
   await ownerContext.close();
 });
 
-test('two tabs that sell offline give their sales different numbers (case 18)', async ({
-  page,
-  context,
-}) => {
+test('two tabs that sell offline give their sales different numbers', async ({ page, context }) => {
   const business = await createBusiness({ taxRate: 0 });
   await createStockedItem(business, 'Kibble', 40_000);
   await createStockedItem(business, 'Litter', 55_000);

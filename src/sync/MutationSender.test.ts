@@ -66,7 +66,7 @@ it('sends at most 2 MB in a push', async () => {
   expect(listBatchSizes(server)).toEqual([34, 6]);
 });
 
-it('sends the sales behind a rejected write after a restart (case 19)', async () => {
+it('sends the sales behind a rejected write after a restart', async () => {
   const { server, device } = await createSyncedDevice();
   await device.addCustomer('Refused');
   await device.sell(30_000);

@@ -18,7 +18,7 @@ describe('sale numbers', () => {
     expect(numbers).toEqual(['KMG-A-0001', 'KMG-A-0002']);
   });
 
-  it('differ when two tabs sell offline at once (case 18)', async () => {
+  it('differ when two tabs sell offline at once', async () => {
     const { server, device } = await createSyncedDevice();
     const secondTab = await device.reopen();
 

@@ -11,7 +11,7 @@ import { expectSuccess } from '../support/testClient';
 import { Staff } from '../../src/models/Staff';
 
 describe('conflicts', () => {
-  it('gives one of twenty simultaneous requests the slot and the others 409 (case 21)', async () => {
+  it('gives one of twenty simultaneous requests the slot and the others 409', async () => {
     const { owner, buildPayload } = await createClinicScenario();
 
     const responses = await Promise.all(
@@ -22,7 +22,7 @@ describe('conflicts', () => {
     expect(await owner.pullRecords('booking')).toHaveLength(1);
   });
 
-  it('refuses a partial overlap and names the booking in the way (case 21)', async () => {
+  it('refuses a partial overlap and names the booking in the way', async () => {
     const { owner, buildPayload } = await createClinicScenario();
     const bookingId = await addBooking(owner, buildPayload());
 
@@ -40,7 +40,7 @@ describe('conflicts', () => {
     });
   });
 
-  it('accepts a booking that starts when another ends (case 21)', async () => {
+  it('accepts a booking that starts when another ends', async () => {
     const { owner, buildPayload } = await createClinicScenario();
     await addBooking(owner, buildPayload());
 
@@ -110,7 +110,7 @@ describe('doctor slots', () => {
     expect(response.body.code).toBe('outside_doctor_slots');
   });
 
-  it('keeps Monday 09:00 on both sides of a change of the clocks (case 10)', async () => {
+  it('keeps Monday 09:00 on both sides of a change of the clocks', async () => {
     const { business, owner, buildPayload } = await createClinicScenario({
       branch: { name: 'Loop', code: 'CHI', timeZone: 'America/Chicago' },
     });

@@ -19,7 +19,7 @@ describe('capacity', () => {
     ['2026-04-08', '2026-04-10', 200],
     ['2026-04-12', '2026-04-14', 200],
     ['2026-04-11', '2026-04-13', 409],
-  ])('answers %s to %s beside the 10th to 12th with %i (case 22)', async (from, to, status) => {
+  ])('answers %s to %s beside the 10th to 12th with %i', async (from, to, status) => {
     const { owner, buildStay } = await createHotelScenario();
     await addBooking(owner, buildStay('2026-04-10', '2026-04-12'));
 
@@ -28,7 +28,7 @@ describe('capacity', () => {
     expect(response.status).toBe(status);
   });
 
-  it('counts capacity night by night (case 23)', async () => {
+  it('counts capacity night by night', async () => {
     const { owner, buildStay } = await createHotelScenario({ capacity: 2 });
     await addBooking(owner, buildStay('2026-04-01', '2026-04-03'));
     await addBooking(owner, buildStay('2026-04-03', '2026-04-05'));

@@ -11,7 +11,13 @@ import { completeSale, voidSale } from '../support/saleFixtures';
 
 async function payCharges({ business, owner }: TestClinic) {
   const charges = await owner.pullRecords('charge');
-  const lines = charges.map(({ id, kind, refId, qty, price }) => ({ chargeId: id, itemType: kind, itemId: refId, qty, price }));
+  const lines = charges.map(({ id, kind, refId, qty, price }) => ({
+    chargeId: id,
+    itemType: kind,
+    itemId: refId,
+    qty,
+    price,
+  }));
   return completeSale(business, { customerId: charges[0].customerId, lines });
 }
 
@@ -33,7 +39,7 @@ it('pays the visit and the stay of two pets of one customer with one receipt', a
   expect(await clinic.owner.pullRecords('charge')).toMatchObject([{ paid: true }, { paid: true }]);
 });
 
-describe('case 15', () => {
+describe('a voided consultation', () => {
   async function voidPaidConsultation() {
     const clinic = await createTestClinic();
     await setDoctorFee(clinic.business, clinic.doctor, clinic.serviceId);

@@ -27,7 +27,7 @@ async function finishConsultation() {
   return { ...clinic, charge };
 }
 
-it('case 16: keeps an earned fee when the rate rises', async () => {
+it('keeps an earned fee when the rate rises', async () => {
   const { business, doctor, serviceId } = await finishConsultation();
 
   await setDoctorFee(business, doctor, serviceId, { feeType: 'percent', value: 25 });
@@ -98,7 +98,13 @@ describe('fee rules', () => {
       where: { businessId: business.id },
       order: [['createdAt', 'DESC']],
     });
-    expect(entry?.changes).toEqual([{ field: 'fee', before: { feeType: 'percent', value: 20 }, after: { feeType: 'percent', value: 25 } }]);
+    expect(entry?.changes).toEqual([
+      {
+        field: 'fee',
+        before: { feeType: 'percent', value: 20 },
+        after: { feeType: 'percent', value: 25 },
+      },
+    ]);
   });
 
   it('refuses more than 100 percent', async () => {

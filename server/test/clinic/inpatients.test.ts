@@ -14,7 +14,7 @@ function buildAdmission(id: string, roomId: string, admittedAt = '2026-03-16T03:
   return { id, roomId, dailyRate: 150_000, admittedAt };
 }
 
-it('case 24: bills two days from 3 May 09:00 to 5 May 09:20', async () => {
+it('bills two days from 3 May 09:00 to 5 May 09:20', async () => {
   const clinic = await createTestClinic();
   setTime('2026-05-03T09:00:00+07:00');
   const id = await admitPet(clinic, await createRoom(clinic.business));

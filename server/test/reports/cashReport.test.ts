@@ -11,7 +11,6 @@ async function sellProduct(business: TestBusiness, fields: object = {}) {
   return completeSale(business, { lines: [{ itemId: await createProduct(business) }], ...fields });
 }
 
-/** Case 20. */
 async function closeShortShift() {
   const business = await createTestBusiness();
   const shiftId = await openShift(business.owner, business.branchId, 500_000);
@@ -29,7 +28,7 @@ async function closeShortShift() {
 }
 
 describe('cash flow report', () => {
-  it('case 20: expects cash net of change, and shows the shortage', async () => {
+  it('expects cash net of change, and shows the shortage', async () => {
     const { owner } = await closeShortShift();
 
     const { rows } = await getReport(owner, 'cashflow/shifts');

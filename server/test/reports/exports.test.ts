@@ -58,7 +58,7 @@ describe('report exports', () => {
     ]);
   });
 
-  it('case 25: keeps accents, behind a byte order mark', async () => {
+  it('keeps accents, behind a byte order mark', async () => {
     const business = await sellProduct({ name: 'Café' });
 
     const files = await downloadReport(business.owner, 'sales');
@@ -66,7 +66,7 @@ describe('report exports', () => {
     expect(files['by-item.csv']).toMatch(/^\uFEFFitem,qty,.*\r\nCafé,1,/);
   });
 
-  it('case 28: keeps negative stock a number and a formula text', async () => {
+  it('keeps negative stock a number and a formula text', async () => {
     const business = await sellProduct({ name: '=1+1', cost: 10_000 }, {}, { qty: 3 });
 
     const files = await downloadReport(business.owner, 'stock');
@@ -76,7 +76,7 @@ describe('report exports', () => {
     ]);
   });
 
-  it('case 28: guards a phone number so that it imports back unchanged', async () => {
+  it('guards a phone number so that it imports back unchanged', async () => {
     const business = await createTestBusiness();
     const customerId = await addCustomer(business, { name: '+6281200000001' });
     await completeSale(business, {

@@ -43,7 +43,7 @@ describe('doctor fee report', () => {
     expect(await getTotals()).toMatchObject({ clientPaidFees: 40_000, awaitingFees: 0 });
   });
 
-  it('case 15: keeps the fee awaiting payment after its sale is voided', async () => {
+  it('keeps the fee awaiting payment after its sale is voided', async () => {
     const { business, payCharge, getTotals } = await earnFee();
 
     await voidSale(business, (await payCharge()).id);
@@ -51,7 +51,7 @@ describe('doctor fee report', () => {
     expect(await getTotals()).toMatchObject({ awaitingFees: 40_000, closingPayable: 40_000 });
   });
 
-  it('case 15: owes nothing after the charge is then written off', async () => {
+  it('owes nothing after the charge is then written off', async () => {
     const { business, payCharge, writeOffCharge, getTotals } = await earnFee();
     await voidSale(business, (await payCharge()).id);
 
@@ -60,7 +60,7 @@ describe('doctor fee report', () => {
     expect(await getTotals()).toMatchObject({ sinceReversedFees: 40_000, closingPayable: 0 });
   });
 
-  it('case 16: keeps an earned fee when the rate is raised', async () => {
+  it('keeps an earned fee when the rate is raised', async () => {
     const { business, doctor, serviceId, getTotals } = await earnFee();
 
     await setDoctorFee(business, doctor, serviceId, { feeType: 'percent', value: 25 });

@@ -16,7 +16,7 @@ async function createShop(settings: object = {}, product: object = {}) {
 }
 
 describe('sales totals', () => {
-  it('case 1: sums the tax of each sale instead of taxing the sum', async () => {
+  it('sums the tax of each sale instead of taxing the sum', async () => {
     const { sell, getTotals } = await createShop({}, { price: 4_550 });
     await sell();
     await sell();
@@ -25,7 +25,7 @@ describe('sales totals', () => {
     expect(await getTotals()).toMatchObject({ tax: 1_503, total: 15_153 });
   });
 
-  it('case 6: does not multiply lines by payments', async () => {
+  it('does not multiply lines by payments', async () => {
     const { business, owner, itemId, getTotals } = await createShop({ taxRate: 0 });
     await completeSale(business, {
       lines: [
@@ -44,7 +44,7 @@ describe('sales totals', () => {
     });
   });
 
-  it('case 8: leaves a filed month unchanged by a later void', async () => {
+  it('leaves a filed month unchanged by a later void', async () => {
     const { business, sell, getTotals } = await createShop({ taxRate: 0 });
     await sell({ qty: 4 });
     const sale = await sell();
@@ -56,7 +56,7 @@ describe('sales totals', () => {
     expect(await getTotals(APRIL)).toMatchObject({ netSales: 200_000, returns: 100_000 });
   });
 
-  it("case 9: cuts days in each branch's time zone", async () => {
+  it("cuts days in each branch's time zone", async () => {
     const { business, owner, sell } = await createShop();
     const branchId = await addBranch(business, { name: 'Bali', timeZone: 'Asia/Makassar' });
     setTime('2026-03-31T16:30:00Z');
@@ -69,7 +69,7 @@ describe('sales totals', () => {
     });
   });
 
-  it("case 11: keeps the margin when the item's cost is edited", async () => {
+  it("keeps the margin when the item's cost is edited", async () => {
     const { owner, itemId, sell, getTotals } = await createShop();
     await sell({ qty: 2 });
 
@@ -78,7 +78,7 @@ describe('sales totals', () => {
     expect(await getTotals()).toMatchObject({ grossProfit: 80_000, marginPercent: 40 });
   });
 
-  it('case 12: costs every unit and leaves the discount out of the cost', async () => {
+  it('costs every unit and leaves the discount out of the cost', async () => {
     const { sell, getTotals } = await createShop({}, { price: 50_000, cost: 30_000 });
     await sell({ qty: 3, discount: 15_000 });
 
@@ -126,21 +126,18 @@ describe('sales totals', () => {
 });
 
 describe('sales breakdowns', () => {
-  it.each(['day', 'item', 'method', 'branch'])(
-    'case 2: agrees by %s after a void',
-    async (groupBy) => {
-      const { business, owner, sell } = await createShop({ taxRate: 0 });
-      await sell({ price: 60_000 });
-      await sell({ price: 80_000 });
-      await voidSale(business, (await sell({ price: 60_000 })).id);
+  it.each(['day', 'item', 'method', 'branch'])('agrees by %s after a void', async (groupBy) => {
+    const { business, owner, sell } = await createShop({ taxRate: 0 });
+    await sell({ price: 60_000 });
+    await sell({ price: 80_000 });
+    await voidSale(business, (await sell({ price: 60_000 })).id);
 
-      const { rows } = await getReport(owner, 'sales', { groupBy });
+    const { rows } = await getReport(owner, 'sales', { groupBy });
 
-      expect(rows).toMatchObject([{ total: 140_000 }]);
-    },
-  );
+    expect(rows).toMatchObject([{ total: 140_000 }]);
+  });
 
-  it('case 5: leaves change out of the cash taken', async () => {
+  it('leaves change out of the cash taken', async () => {
     const { owner, sell } = await createShop();
     const payments = [
       { method: 'ewallet', amount: 100_000 },

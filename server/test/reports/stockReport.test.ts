@@ -21,7 +21,6 @@ async function createStockedShop(product: object = {}) {
   };
 }
 
-/** Case 14. */
 async function receiveOntoNegativeStock() {
   const shop = await createStockedShop({ cost: 10_000 });
   await shop.sell(3);
@@ -30,7 +29,7 @@ async function receiveOntoNegativeStock() {
 }
 
 describe('stock valuation', () => {
-  it('case 13: values stock at its moving average cost', async () => {
+  it('values stock at its moving average cost', async () => {
     const { itemId, receive, sell, getStock } = await createStockedShop();
     await receive(10, 600_000);
     await receive(10, 800_000);
@@ -42,7 +41,7 @@ describe('stock valuation', () => {
     });
   });
 
-  it('case 14: shows the cost correction of a receipt onto negative stock', async () => {
+  it('shows the cost correction of a receipt onto negative stock', async () => {
     const { getStock } = await receiveOntoNegativeStock();
 
     expect((await getStock()).rows).toMatchObject([
@@ -50,7 +49,7 @@ describe('stock valuation', () => {
     ]);
   });
 
-  it('case 14: takes the cost correction off profit as its own row', async () => {
+  it('takes the cost correction off profit as its own row', async () => {
     const { owner } = await receiveOntoNegativeStock();
 
     expect((await getReport(owner, 'profit')).totals).toMatchObject({

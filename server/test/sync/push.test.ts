@@ -33,7 +33,7 @@ it('keeps nothing of a rejected mutation that the user waited for', async () => 
   expect(await owner.pullRecords('rejectedMutation')).toEqual([]);
 });
 
-it('records a sale once when it is pushed twice at once and again later (case 17)', async () => {
+it('records a sale once when it is pushed twice at once and again later', async () => {
   const business = await createTestBusiness();
   const itemId = await createProduct(business);
   await receiveStock(business, { itemId, qty: 5 });

@@ -45,7 +45,7 @@ it('leaves out the slots that have ended', () => {
   expect(listFreeStarts('2026-03-16', search)).toEqual(['2026-03-16T10:00']);
 });
 
-it.each(['2026-10-26', '2026-11-02'])('starts the slots of %s at 09:00 (case 10)', (date) => {
+it.each(['2026-10-26', '2026-11-02'])('starts the slots of %s at 09:00', (date) => {
   expect(listFreeStarts(date, buildSearch([]))[0]).toBe(`${date}T09:00`);
 });
 
