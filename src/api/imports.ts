@@ -1,15 +1,22 @@
 import type { ImportKind } from '@domain/imports/importFields';
-import { keepPreviousData, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Bytes } from '@/platform/types';
 
 import { useApi } from './ApiContext';
 import { readData } from './client';
-import { createFileRequest, UPLOAD_TIMEOUT_MS } from './fileUpload';
+import { createFileRequest } from './fileUpload';
 import type { paths } from './generated';
 import type { Schemas } from './types';
 import { useApiMutation } from './useApiMutation';
 
+/** Covers the upload and saving the largest file on a busy server. */
+const IMPORT_TIMEOUT_MS = 300_000;
 const LISTED_ROW_COUNT = 100;
 
 /** The user's answers about a file. The customer import ignores those about stock. */
@@ -29,7 +36,7 @@ export interface ImportFile {
 type SendImport = (options: ImportOptions, signal?: AbortSignal) => Promise<ImportResult>;
 
 function useSendImport({ kind, bytes }: ImportFile): SendImport {
-  const api = useApi({ timeoutMs: UPLOAD_TIMEOUT_MS });
+  const api = useApi({ timeoutMs: IMPORT_TIMEOUT_MS });
 
   return async (options, signal) => {
     const query = { ...options, limit: LISTED_ROW_COUNT };
@@ -40,7 +47,10 @@ function useSendImport({ kind, bytes }: ImportFile): SendImport {
   };
 }
 
-export function useImportPreview(file: ImportFile, options: ImportOptions): UseQueryResult<ImportResult> {
+export function useImportPreview(
+  file: ImportFile,
+  options: ImportOptions,
+): UseQueryResult<ImportResult> {
   const sendImport = useSendImport(file);
   return useQuery({
     queryKey: ['importPreview', file.id, options],
@@ -52,7 +62,9 @@ export function useImportPreview(file: ImportFile, options: ImportOptions): UseQ
   });
 }
 
-export function useRunImport(file: ImportFile): UseMutationResult<ImportResult, Error, ImportOptions> {
+export function useRunImport(
+  file: ImportFile,
+): UseMutationResult<ImportResult, Error, ImportOptions> {
   const sendImport = useSendImport(file);
   return useApiMutation((options: ImportOptions) => sendImport(options));
 }

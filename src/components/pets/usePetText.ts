@@ -42,7 +42,9 @@ export function usePetText(): PetText {
 
   const describePet: PetText['describePet'] = (pet) => {
     const sex = pet.sex !== 'unknown' && t(`common.petSexes.${pet.sex}`);
-    const parts = [pet.breed || formatSpecies(pet.species), sex, formatAge(pet)];
+    // A no-break space keeps the number on the line of its unit.
+    const age = formatAge(pet)?.replace(' ', '\u00a0');
+    const parts = [pet.breed || formatSpecies(pet.species), sex, age];
     return parts.filter(Boolean).join(' · ');
   };
 
