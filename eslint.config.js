@@ -8,6 +8,11 @@ const OUTSIDE_APP_PATTERN = {
   message: 'The app imports nothing from dev/ or tests, and from server/ only @domain/*.',
 };
 
+const BARREL_PATTERN = {
+  regex: '^(date-fns|date-fns/locale|@expo/vector-icons)$',
+  message: 'Import the single module, such as date-fns/addDays: Metro bundles a whole index.',
+};
+
 /** Forbids `files` to import from the directories of src/ named in `higherLayers`. */
 function restrictImports(files, higherLayers) {
   const patterns = higherLayers.map((layer) => ({
@@ -17,7 +22,12 @@ function restrictImports(files, higherLayers) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [OUTSIDE_APP_PATTERN, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [OUTSIDE_APP_PATTERN, BARREL_PATTERN, ...patterns] },
+      ],
+    },
   };
 }
 

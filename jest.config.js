@@ -18,6 +18,8 @@ const sharedOptions = {
     '^@domain/(.*)$': '<rootDir>/server/src/domain/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
+    // The domain rules would load a second copy from server/node_modules.
+    '^zod$': require.resolve('zod'),
   },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
@@ -40,6 +42,9 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first render of a screen test also transforms React Native's lazily loaded modules.
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createPhoneProject('ios'),
     createPhoneProject('android'),

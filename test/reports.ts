@@ -146,3 +146,42 @@ export const PASSED_RECONCILIATION: Schemas['Reconciliation'] = {
   deviceCount: 7,
   checks: [{ name: 'salePayments', status: 'passed', failureCount: 0 }],
 };
+
+/** A report whose two periods have the same `totals`, without a breakdown. */
+export function buildReport<Totals>(totals: Totals) {
+  return { ...PERIODS, trend: TREND, totals, comparisonTotals: totals, rowCount: 0, rows: [] };
+}
+
+export const STOCK_TOTALS: Schemas['StockTotals'] = {
+  openingValue: 1_800_000,
+  receivedValue: 800_000,
+  soldValue: -550_000,
+  transferValue: 0,
+  countValue: 0,
+  writeOffValue: -50_000,
+  revaluationValue: 0,
+  costCorrectionValue: 0,
+  valueChange: 200_000,
+  closingValue: 2_000_000,
+  retailValue: 3_200_000,
+  negativeCount: 0,
+  lowCount: 1,
+  deadCount: 0,
+  deadValue: 0,
+};
+
+export const PROFIT_TOTALS: Schemas['ProfitTotals'] = {
+  netSales: 1_000_000,
+  costOfGoods: 550_000,
+  grossProfit: 450_000,
+  doctorFees: 40_000,
+  stockLosses: 50_000,
+  stockAdjustments: 0,
+  operatingExpenses: 60_000,
+  otherIncome: 0,
+  rounding: 0,
+  drawerDifference: 0,
+  netProfit: 300_000,
+  marginPercent: 45,
+  netMarginPercent: 30,
+};

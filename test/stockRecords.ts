@@ -1,4 +1,4 @@
-import { buildRecord } from './records';
+import { buildRecord, TEST_BRANCH_ID, TEST_NOW, TEST_TODAY } from './records';
 
 export const kibble = buildRecord('item', {
   name: 'Kibble',
@@ -23,3 +23,24 @@ export function createPostingRoute() {
   };
   return { bodies, handle };
 }
+
+export const movement = {
+  id: 7,
+  itemId: kibble.id,
+  itemName: 'Kibble',
+  unit: 'bag',
+  branchId: TEST_BRANCH_ID,
+  branchName: 'Kemang',
+  reason: 'sale',
+  qty: -2,
+  value: -120_000,
+  qtyAfter: 10,
+  valueAfter: 600_000,
+  businessDate: TEST_TODAY,
+  occurredAt: TEST_NOW,
+  saleId: 'sale-1',
+  saleNumber: 'KMG-A-0001',
+  supplier: '',
+  note: '',
+  actorName: 'Ayu Pratama',
+};

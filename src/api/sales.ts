@@ -1,3 +1,4 @@
+import { compareStrings } from '@domain/compare';
 import type { RefundInput, VoidInput } from '@domain/sales/saleInputs';
 import {
   useInfiniteQuery,
@@ -42,7 +43,7 @@ export function useSale(saleId: string): SaleResult {
   });
 
   const localData = useMemo(() => {
-    const reversals = [...localReversals].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+    const reversals = [...localReversals].sort((a, b) => compareStrings(a.createdAt, b.createdAt));
     return localSale && { ...localSale, reversals };
   }, [localSale, localReversals]);
 

@@ -1,4 +1,5 @@
 import { isAwaitingPayment } from '@domain/charges/chargeAmounts';
+import { compareStrings } from '@domain/compare';
 import { groupBy } from '@domain/groupBy';
 
 import type { Charge } from '@/api/types';
@@ -16,7 +17,7 @@ export function listBills(branchCharges: readonly Charge[]): Bill[] {
     .filter(isAwaitingPayment)
     .sort(
       (a, b) =>
-        b.createdAt.localeCompare(a.createdAt) || b.businessDate.localeCompare(a.businessDate),
+        compareStrings(b.createdAt, a.createdAt) || compareStrings(b.businessDate, a.businessDate),
     );
   const chargesByCustomer = groupBy(charges, (charge) => charge.customerId);
   return [...chargesByCustomer].flatMap(([customerId, customerCharges]) =>

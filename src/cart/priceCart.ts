@@ -1,4 +1,5 @@
 import { isAwaitingPayment } from '@domain/charges/chargeAmounts';
+import { compareStrings } from '@domain/compare';
 import { ApiError } from '@domain/errors';
 import { multiplyAmount, prorateAmount, sumAmounts, sumQuantities } from '@domain/money';
 import type { Permission } from '@domain/permissions';
@@ -126,7 +127,7 @@ export function findUsableCredit(
 ): PackageCredit | undefined {
   return credits
     .filter((credit) => credit.serviceId === line.itemId)
-    .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+    .sort((a, b) => compareStrings(a.createdAt, b.createdAt))
     .find(
       (credit) =>
         sumQuantities([sumCreditUse(cart, credit.id), line.qty]) <= getRemainingQty(credit),

@@ -1,3 +1,4 @@
+import { compareStrings } from '@domain/compare';
 import { useMemo } from 'react';
 
 import type { Shift } from '@/api/types';
@@ -10,7 +11,7 @@ export function useOpenShifts(branchId: string): Shift[] {
     () =>
       shifts
         .filter((shift) => shift.closedAt === null)
-        .sort((a, b) => b.openedAt.localeCompare(a.openedAt)),
+        .sort((a, b) => compareStrings(b.openedAt, a.openedAt)),
     [shifts],
   );
 }

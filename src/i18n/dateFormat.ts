@@ -1,5 +1,7 @@
 import { TZDate } from '@date-fns/tz';
-import { format, formatDistanceStrict, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { parseISO } from 'date-fns/parseISO';
 import { enUS } from 'date-fns/locale/en-US';
 import { id } from 'date-fns/locale/id';
 

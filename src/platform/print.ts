@@ -5,7 +5,7 @@ import { createFileWriter } from './fileWriter';
 import type { HtmlDocument } from './types';
 
 const POINTS_PER_MM = 72 / 25.4;
-const A4_PAGE_SIZE = { widthMm: 210, heightMm: 297 };
+const A4_PAGE_SIZE = { widthMm: 210, heightMm: 297, marginMm: 16 };
 
 export async function printDocument(htmlDocument: HtmlDocument): Promise<void> {
   try {
@@ -28,10 +28,13 @@ export async function shareDocument(htmlDocument: HtmlDocument, baseName: string
 }
 
 function getPrintOptions({ html, pageSize = A4_PAGE_SIZE }: HtmlDocument): FilePrintOptions {
+  const margin = Math.round(pageSize.marginMm * POINTS_PER_MM);
   return {
     html,
     width: Math.round(pageSize.widthMm * POINTS_PER_MM),
     height: Math.round(pageSize.heightMm * POINTS_PER_MM),
+    // iOS takes its margins from this option, and Android from the `@page` rule.
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
   };
 }
 

@@ -36,8 +36,8 @@ export interface FileWriter {
 
 export interface HtmlDocument {
   html: string;
-  /** The page size in millimetres. The document sets the same size in its `@page` rule. */
-  pageSize?: { widthMm: number; heightMm: number };
+  /** Defaults to A4 with a 16 mm margin. The document sets the same values in its `@page` rule. */
+  pageSize?: { widthMm: number; heightMm: number; marginMm: number };
 }
 
 export interface PosLock {

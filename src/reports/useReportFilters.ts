@@ -1,3 +1,4 @@
+import { compareNames } from '@domain/compare';
 import { worksInBranch } from '@domain/permissions';
 import { getPresetPeriod, type PeriodPreset } from '@domain/reports/periods';
 import { useMemo } from 'react';
@@ -19,7 +20,7 @@ export function useReportBranches(): Branch[] {
     () =>
       branches
         .filter((branch) => worksInBranch(staff, branch.id))
-        .sort((a, b) => a.name.localeCompare(b.name)),
+        .sort((a, b) => compareNames(a.name, b.name)),
     [branches, staff],
   );
 }

@@ -1,3 +1,5 @@
+import { compareStrings } from '@domain/compare';
+
 /** Records sorted by name, with the normalised text that a query is matched against. */
 export type SearchIndex<Row> = readonly { row: Row; text: string }[];
 
@@ -16,10 +18,7 @@ export function buildSearchIndex<Row>(
     row,
     text: normalizeSearchText(getFields(row).join('\n')),
   }));
-  // Comparing code units is many times faster than localeCompare on Hermes.
-  return entries.sort(
-    (first, second) => Number(first.text > second.text) - Number(first.text < second.text),
-  );
+  return entries.sort((first, second) => compareStrings(first.text, second.text));
 }
 
 /** Returns the rows that contain every word of `query`, ignoring case and accents. */

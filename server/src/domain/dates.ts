@@ -1,5 +1,8 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, differenceInCalendarDays, lightFormat, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 // A date is `yyyy-MM-dd`. A wall-clock time is `yyyy-MM-ddTHH:mm` in the branch's time zone.
 // Both sort correctly as strings.

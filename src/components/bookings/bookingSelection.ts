@@ -1,5 +1,6 @@
 import { hasArrived } from '@domain/bookings/bookingStatus';
 import { joinDateAndTime, type Period } from '@domain/bookings/wallClock';
+import { compareNames } from '@domain/compare';
 import type { RecordOf } from '@domain/records';
 
 type Booking = RecordOf<'booking'>;
@@ -16,7 +17,7 @@ export function compareByStart(first: Period, second: Period): number {
 }
 
 export function compareByName(first: { name: string }, second: { name: string }): number {
-  return first.name.localeCompare(second.name, undefined, { numeric: true });
+  return compareNames(first.name, second.name);
 }
 
 /** Returns the bookings that touch `range`, by start. A guest who overstays touches it until today. */

@@ -1,4 +1,5 @@
 import { DRAWER_CLASSES, getEntryType } from '@domain/cash/cashEntries';
+import { compareNames } from '@domain/compare';
 import type { CashEntryType } from '@domain/enums';
 import { cashMutations } from '@domain/mutations/cashMutations';
 import type { ReactElement } from 'react';
@@ -43,7 +44,7 @@ export function CashEntrySheet({
     .filter(({ archived, cashClass }) => !archived && getEntryType(cashClass) === type)
     .filter(({ cashClass }) => can('manageCash') || DRAWER_CLASSES.includes(cashClass))
     .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+    .sort((first, second) => compareNames(first.label, second.label));
 
   const save = handleSubmit(async (payload) => {
     await enqueueMutation('cashEntry.create', payload);

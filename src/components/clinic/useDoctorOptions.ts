@@ -1,3 +1,4 @@
+import { compareNames } from '@domain/compare';
 import { isPractisingDoctor, worksInBranch } from '@domain/permissions';
 
 import type { Option } from '@/components/ui';
@@ -9,5 +10,5 @@ export function useDoctorOptions(branchId?: string): Option<string>[] {
     .filter((staff) => staff.active && isPractisingDoctor(staff))
     .filter((staff) => !branchId || worksInBranch(staff, branchId))
     .map((staff) => ({ value: staff.id, label: staff.name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => compareNames(a.label, b.label));
 }

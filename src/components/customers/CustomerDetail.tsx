@@ -1,10 +1,23 @@
+import { compareNames } from '@domain/compare';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Customer } from '@/api/types';
 import { PetRow } from '@/components/pets/PetRow';
-import { Avatar, Badge, Card, IconButton, ListCard, ListRow, Row, Screen, SectionHeader, Stack, Text } from '@/components/ui';
+import {
+  Avatar,
+  Badge,
+  Card,
+  IconButton,
+  ListCard,
+  ListRow,
+  Row,
+  Screen,
+  SectionHeader,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
 import { useIsPending, useRecordsBy, useSyncActions } from '@/sync/hooks';
@@ -23,14 +36,26 @@ function CustomerCard({ customer }: { customer: Customer }): ReactElement {
       <Row gap="lg">
         <Avatar name={customer.name} size={64} />
         <Stack flex gap="none">
-          <Text variant="section" role="heading" aria-level={2}>{customer.name}</Text>
-          <Text selectable variant="label" weight="regular" tone="muted">{contacts || t('customers.detail.noContact')}</Text>
+          <Text variant="section" role="heading" aria-level={2}>
+            {customer.name}
+          </Text>
+          <Text selectable variant="label" weight="regular" tone="muted">
+            {contacts || t('customers.detail.noContact')}
+          </Text>
         </Stack>
       </Row>
       {(isPending || customer.noMarketing) && (
         <Row wrap>
-          {isPending && <Badge tone="warning" icon="cloud-offline-outline" label={t('common.savedHere')} />}
-          {customer.noMarketing && <Badge tone="neutral" icon="notifications-off-outline" label={t('customers.detail.noMarketing')} />}
+          {isPending && (
+            <Badge tone="warning" icon="cloud-offline-outline" label={t('common.savedHere')} />
+          )}
+          {customer.noMarketing && (
+            <Badge
+              tone="neutral"
+              icon="notifications-off-outline"
+              label={t('customers.detail.noMarketing')}
+            />
+          )}
         </Row>
       )}
       <CustomerActions customer={customer} />
@@ -43,7 +68,8 @@ function CustomerPets({ customerId }: { customerId: string }): ReactElement | nu
   const navigation = useNavigation();
   const canAdd = useSession().can('manageCustomers');
   const pets = [...useRecordsBy('pet', 'customerId', customerId)].sort(
-    (first, second) => Number(first.deceased) - Number(second.deceased) || first.name.localeCompare(second.name),
+    (first, second) =>
+      Number(first.deceased) - Number(second.deceased) || compareNames(first.name, second.name),
   );
   if (pets.length === 0 && !canAdd) return null;
 
@@ -52,10 +78,20 @@ function CustomerPets({ customerId }: { customerId: string }): ReactElement | nu
       <SectionHeader title={t('navigation.destinations.Pets')} />
       <ListCard>
         {pets.map((pet) => (
-          <PetRow key={pet.id} pet={pet} onPress={() => navigation.navigate('PetDetail', { petId: pet.id })} />
+          <PetRow
+            key={pet.id}
+            pet={pet}
+            onPress={() => navigation.navigate('PetDetail', { petId: pet.id })}
+          />
         ))}
         {canAdd && (
-          <ListRow icon="add" title={t('customers.detail.addPet')} titleTone="brand" chevron={false} onPress={() => navigation.navigate('PetForm', { customerId })} />
+          <ListRow
+            icon="add"
+            title={t('customers.detail.addPet')}
+            titleTone="brand"
+            chevron={false}
+            onPress={() => navigation.navigate('PetForm', { customerId })}
+          />
         )}
       </ListCard>
     </Stack>
@@ -77,7 +113,11 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactEleme
       width="form"
       actions={
         can('manageCustomers') && (
-          <IconButton icon="create-outline" label={t('customers.edit')} onPress={() => navigation.navigate('CustomerForm', { customerId })} />
+          <IconButton
+            icon="create-outline"
+            label={t('customers.edit')}
+            onPress={() => navigation.navigate('CustomerForm', { customerId })}
+          />
         )
       }
       onRefresh={refresh}
@@ -89,7 +129,9 @@ export function CustomerDetail({ customer }: { customer: Customer }): ReactEleme
       {customer.notes !== '' && (
         <Stack gap="sm">
           <SectionHeader title={t('customers.form.notes')} />
-          <Card><Text selectable>{customer.notes}</Text></Card>
+          <Card>
+            <Text selectable>{customer.notes}</Text>
+          </Card>
         </Stack>
       )}
     </Screen>

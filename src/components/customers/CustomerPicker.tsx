@@ -19,7 +19,12 @@ interface CustomerPickerProps {
   onClose: () => void;
 }
 
-function OpenCustomerPicker({ title, omitsPet, onSelect, onClose }: CustomerPickerProps): ReactElement {
+function OpenCustomerPicker({
+  title,
+  omitsPet,
+  onSelect,
+  onClose,
+}: CustomerPickerProps): ReactElement {
   const { t } = useTranslation();
   const { can } = useSession();
   const [query, setQuery] = useState('');
@@ -31,6 +36,16 @@ function OpenCustomerPicker({ title, omitsPet, onSelect, onClose }: CustomerPick
     onSelect(customerId, petId);
   }
 
+  if (isAdding) {
+    return (
+      <QuickAddSheet
+        query={query}
+        pet={omitsPet ? 'omitted' : 'optional'}
+        onAdded={({ customerId, petId }) => selectCustomer(customerId, petId)}
+        onClose={() => setIsAdding(false)}
+      />
+    );
+  }
   return (
     <SearchSheet
       title={title ?? t('customers.picker.customerTitle')}
@@ -57,16 +72,7 @@ function OpenCustomerPicker({ title, omitsPet, onSelect, onClose }: CustomerPick
       )}
       onQueryChange={setQuery}
       onClose={onClose}
-    >
-      {isAdding && (
-        <QuickAddSheet
-          query={query}
-          pet={omitsPet ? 'omitted' : 'optional'}
-          onAdded={({ customerId, petId }) => selectCustomer(customerId, petId)}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
-    </SearchSheet>
+    />
   );
 }
 

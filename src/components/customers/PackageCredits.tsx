@@ -1,3 +1,4 @@
+import { compareStrings } from '@domain/compare';
 import { getRemainingQty } from '@domain/sales/packageCredits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ export function PackageCredits({ customerId }: { customerId: string }): ReactEle
   const items = useTable('item');
   const credits = useRecordsBy('packageCredit', 'customerId', customerId)
     .filter((credit) => getRemainingQty(credit) > 0)
-    .sort((first, second) => first.createdAt.localeCompare(second.createdAt));
+    .sort((first, second) => compareStrings(first.createdAt, second.createdAt));
   if (credits.length === 0) return null;
 
   return (
@@ -25,7 +26,10 @@ export function PackageCredits({ customerId }: { customerId: string }): ReactEle
             icon="gift-outline"
             title={items.get(credit.serviceId)?.name ?? credit.packageName}
             subtitle={credit.packageName}
-            value={t('customers.detail.creditsLeft', { qty: quantity(getRemainingQty(credit)), total: quantity(credit.totalQty) })}
+            value={t('customers.detail.creditsLeft', {
+              qty: quantity(getRemainingQty(credit)),
+              total: quantity(credit.totalQty),
+            })}
           >
             <ProgressBar value={getRemainingQty(credit) / credit.totalQty} />
           </ListRow>

@@ -16,8 +16,6 @@ interface SearchSheetProps<Row> {
   rows: readonly Row[];
   empty: { icon: IconName; title: string };
   footer: ReactNode;
-  /** A nested sheet. */
-  children: ReactNode;
   renderRow: (row: Row) => ReactElement;
   onQueryChange: (query: string) => void;
   onClose: () => void;
@@ -30,7 +28,6 @@ export function SearchSheet<Row extends { id: string }>({
   rows,
   empty,
   footer,
-  children,
   renderRow,
   onQueryChange,
   onClose,
@@ -51,7 +48,6 @@ export function SearchSheet<Row extends { id: string }>({
           )
         }
       />
-      {children}
     </Sheet>
   );
 }

@@ -26,7 +26,11 @@ export interface Download {
   cancel: () => void;
 }
 
-const REFUSAL_CODES: Record<number, string> = { 403: 'permission_denied', 404: 'not_found' };
+const REFUSAL_CODES: Record<number, string> = {
+  403: 'permission_denied',
+  404: 'not_found',
+  429: 'too_many_requests',
+};
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof DownloadRefusedError) {

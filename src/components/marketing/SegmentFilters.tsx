@@ -1,5 +1,7 @@
 import { COMMON_SPECIES, normalizeSpecies } from '@domain/customers/species';
-import { format as formatDate, parseISO, subMonths } from 'date-fns';
+import { format as formatDate } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +19,11 @@ interface SegmentFiltersProps {
   onChange: (changes: SegmentFilter) => void;
 }
 
-export function SegmentFilters({ filter, spendError, onChange }: SegmentFiltersProps): ReactElement {
+export function SegmentFilters({
+  filter,
+  spendError,
+  onChange,
+}: SegmentFiltersProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { formatSpecies } = usePetText();
@@ -35,14 +41,27 @@ export function SegmentFilters({ filter, spendError, onChange }: SegmentFiltersP
   return (
     <Card>
       <Stack gap="xs">
-        <DateField label={t('customers.marketing.lastVisitBefore')} value={filter.lastVisitBefore} onChange={setDate} onClear={() => setDate()} />
-        <ChipRow wrap label={t('customers.marketing.datePresets')} options={datePresets} value={filter.lastVisitBefore} onChange={setDate} />
+        <DateField
+          label={t('customers.marketing.lastVisitBefore')}
+          value={filter.lastVisitBefore}
+          onChange={setDate}
+          onClear={() => setDate()}
+        />
+        <ChipRow
+          wrap
+          label={t('customers.marketing.datePresets')}
+          options={datePresets}
+          value={filter.lastVisitBefore}
+          onChange={setDate}
+        />
       </Stack>
       <AmountField
         label={t('customers.marketing.spendAbove')}
         value={filter.spendAbove ?? null}
         error={spendError}
-        onChange={(amount, isMalformed) => onChange({ spendAbove: isMalformed ? NaN : (amount ?? undefined) })}
+        onChange={(amount, isMalformed) =>
+          onChange({ spendAbove: isMalformed ? NaN : (amount ?? undefined) })
+        }
       />
       <SelectField
         label={t('customers.pet.species')}

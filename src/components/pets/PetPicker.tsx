@@ -36,6 +36,17 @@ function OpenPetPicker({ title, customerId, onSelect, onClose }: PetPickerProps)
     onSelect(petId, ownerId);
   }
 
+  if (isAdding) {
+    return (
+      <QuickAddSheet
+        pet="required"
+        query={query}
+        owner={owner}
+        onAdded={(added) => added.petId && selectPet(added.petId, added.customerId)}
+        onClose={() => setIsAdding(false)}
+      />
+    );
+  }
   return (
     <SearchSheet
       title={title ?? t('customers.picker.petTitle')}
@@ -63,17 +74,7 @@ function OpenPetPicker({ title, customerId, onSelect, onClose }: PetPickerProps)
       )}
       onQueryChange={setQuery}
       onClose={onClose}
-    >
-      {isAdding && (
-        <QuickAddSheet
-          pet="required"
-          query={query}
-          owner={owner}
-          onAdded={(added) => added.petId && selectPet(added.petId, added.customerId)}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
-    </SearchSheet>
+    />
   );
 }
 

@@ -1,5 +1,7 @@
 import { findCommonSpecies } from '@domain/customers/species';
-import { differenceInMonths, differenceInWeeks, parseISO } from 'date-fns';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { differenceInWeeks } from 'date-fns/differenceInWeeks';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 
 import type { Pet } from '@/api/types';

@@ -1,3 +1,4 @@
+import { compareNames } from '@domain/compare';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,7 @@ export function CartCustomer(): ReactElement {
   const customer = useRecord('customer', cart.customerId);
   const pets = useRecordsBy('pet', 'customerId', cart.customerId)
     .filter((pet) => !pet.deceased)
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => compareNames(a.name, b.name));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = (): void => setIsPickerOpen(true);
 

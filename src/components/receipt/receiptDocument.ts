@@ -153,5 +153,5 @@ export function renderReceiptDocument(receipt: Receipt, paperSize: PaperSize): H
         ${renderBody(receipt)}
       </body>
     </html>`;
-  return { html: page.markup, pageSize: { widthMm, heightMm } };
+  return { html: page.markup, pageSize: { widthMm, heightMm, marginMm } };
 }

@@ -6,7 +6,9 @@ import {
   PERIOD_PRESETS,
   type Period,
 } from '@domain/reports/periods';
-import { parseISO, startOfMonth, subMonths } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { subMonths } from 'date-fns/subMonths';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '@/theme';
 
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
+import { DialogLayer } from './DialogLayer';
 import type { OverlayState } from './OverlayContext';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -22,13 +23,7 @@ export function ConfirmDialog({
   const cancel = (): void => settle(false);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={cancel}
-    >
+    <DialogLayer label={title} onRequestClose={cancel}>
       <View style={styles.container}>
         <Backdrop onPress={cancel} />
         <Stack gap="lg" style={styles.dialog}>
@@ -53,7 +48,7 @@ export function ConfirmDialog({
           </Stack>
         </Stack>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }
 

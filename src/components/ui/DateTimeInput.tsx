@@ -1,5 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { clamp, format as formatPattern, parse } from 'date-fns';
+import { clamp } from 'date-fns/clamp';
+import { format as formatPattern } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';

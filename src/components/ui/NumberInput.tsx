@@ -1,9 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { fonts } from '@/theme';
 
 import { TextField, type TextFieldProps } from './TextField';
+
+// Each platform has its own name for a keypad with a minus key.
+const SIGNED_KEYPAD = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 
 export interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'kind'> {
   value: number | null | undefined;
@@ -71,7 +75,7 @@ export function NumberInput({
   return (
     <TextField
       selectTextOnFocus
-      keyboardType={allowNegative ? 'numbers-and-punctuation' : keypad}
+      keyboardType={allowNegative ? SIGNED_KEYPAD : keypad}
       style={{ fontFamily: fonts.medium }}
       {...textFieldProps}
       value={activeDraft ? activeDraft.text : valueText}

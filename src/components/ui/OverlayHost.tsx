@@ -5,8 +5,8 @@ import { OverlayActionsContext, OverlayStateContext, useOverlayContext } from '.
 import { ToastView } from './ToastView';
 
 /**
- * Draws the confirmation and the toast. Every Sheet has a host, because iOS presents a second Modal
- * only when it is nested in the first. The latest Sheet's host is active, or else the root host.
+ * Draws the confirmation and the toast. Every Sheet has a host, because a Sheet covers everything
+ * outside it. The latest Sheet's host is active, or else the root host.
  */
 export function OverlayHost({ isRoot = false }: { isRoot?: boolean }): ReactElement | null {
   const hostId = useId();

@@ -7,6 +7,7 @@ import { colors, sizes, spacing, type Spacing } from '@/theme';
 import { ScreenHeader } from './ScreenHeader';
 import { Stack } from './Stack';
 import { useDocumentTitle } from './useDocumentTitle';
+import { useHardwareBack } from './useHardwareBack';
 import { useRefreshControl } from './useRefreshControl';
 import { useScreenPlacement } from './useScreenPlacement';
 
@@ -18,7 +19,7 @@ interface ScreenProps {
   actions?: ReactNode;
   /** Replaces the standard header. */
   header?: ReactNode;
-  /** Overrides the Back button, which pushed screens have by default. */
+  /** Overrides the Back button, which pushed screens have by default, and Android's Back. */
   onBack?: () => void;
   /** Stays below the header while the content scrolls: search, filters. */
   toolbar?: ReactNode;
@@ -57,6 +58,7 @@ export function Screen({
   const { goBack, hasTabBar } = useScreenPlacement();
   const refreshControl = useRefreshControl(onRefresh);
   useDocumentTitle(title);
+  useHardwareBack(onBack);
 
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;

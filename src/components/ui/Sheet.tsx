@@ -27,7 +27,10 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet on phones and a dialog in the wide layout. Its content unmounts when hidden. */
+/**
+ * A bottom sheet on phones and a dialog in the wide layout. Its content unmounts when hidden.
+ * Never close a Sheet together with one that is nested in it: iOS keeps the outer one and freezes.
+ */
 export function Sheet({
   visible,
   title,

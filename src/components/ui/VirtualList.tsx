@@ -64,6 +64,8 @@ export function VirtualList<Item>({
       renderItem={renderRow}
       initialNumToRender={15}
       windowSize={7}
+      // On Android a clipped row loses its focused field when the keyboard shrinks the list.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.content}

@@ -1,8 +1,8 @@
+import { compareNames } from '@domain/compare';
+
 export type SortValue = string | number | null;
 
 export type SortDirection = 'ascending' | 'descending';
-
-const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
 /** Rows whose value is null come last in both directions. */
 export function sortRows<Row>(
@@ -21,6 +21,6 @@ export function sortRows<Row>(
     if (typeof left === 'number' && typeof right === 'number') {
       return sign * (left - right);
     }
-    return sign * collator.compare(String(left), String(right));
+    return sign * compareNames(String(left), String(right));
   });
 }

@@ -158,7 +158,19 @@ export const errors: typeof en.errors = {
   invalid_input: 'Ada isian yang tidak valid. Periksa, lalu coba lagi.',
   payload_too_large: 'Data terlalu besar untuk dikirim. Bagi menjadi beberapa bagian.',
   body_too_large: 'Data terlalu besar untuk dikirim. Bagi menjadi beberapa bagian.',
-  rate_limited: 'Terlalu banyak permintaan. Tunggu satu menit, lalu coba lagi.',
+  duplicate_value: 'Isian ini sudah dipakai data lain. Ubah, lalu coba lagi.',
+  value_out_of_range:
+    'Nominal atau jumlahnya akan terlalu besar. Periksa angkanya, lalu coba lagi.',
+  not_an_image: 'Berkas ini bukan foto. Pilih gambar JPEG, PNG, atau WebP.',
+  no_business: 'Akun Anda belum tergabung dalam usaha. Buat usaha atau terima undangan.',
+  missing_token: 'Silakan masuk kembali.',
+  unknown_device: 'Server tidak mengenali perangkat ini. Sinkronkan, lalu coba lagi.',
+  unreadable_request: 'Server tidak dapat membaca permintaan ini. Silakan coba lagi.',
+  unknown_route: 'Versi aplikasi ini tidak cocok dengan server. Perbarui aplikasi, lalu coba lagi.',
+  invalid_cursor: 'Daftar ini sudah berubah. Muat ulang, lalu coba lagi.',
+  invalid_sort: 'Laporan ini tidak dapat diurutkan menurut kolom itu. Pilih kolom lain.',
+  invalid_figure: 'Angka ini tidak memiliki rincian untuk ditampilkan.',
+  too_many_requests: 'Terlalu banyak permintaan. Tunggu satu menit, lalu coba lagi.',
   storage_full:
     'Penyimpanan perangkat penuh, jadi tidak ada yang tersimpan. Kosongkan ruang, lalu coba lagi.',
 };

@@ -1,3 +1,4 @@
+import { compareStrings } from '@domain/compare';
 import { RETENTION_DAYS } from '@domain/limits';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,10 +27,10 @@ export function CashScreen(): ReactElement {
 
   const rows = useMemo((): (CashEntry | Shift)[] => {
     if (list === 'entries')
-      return [...entries].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+      return [...entries].sort((a, b) => compareStrings(b.createdAt, a.createdAt));
     return shifts
       .filter((shift) => hasCompleteActivity(shift, today))
-      .sort((a, b) => b.openedAt.localeCompare(a.openedAt));
+      .sort((a, b) => compareStrings(b.openedAt, a.openedAt));
   }, [list, entries, shifts, today]);
 
   const header = (

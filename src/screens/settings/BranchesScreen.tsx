@@ -1,3 +1,4 @@
+import { compareNames } from '@domain/compare';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,7 @@ export function BranchesScreen(): ReactElement {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<{ branch?: Branch } | null>(null);
   const branches = [...useRecords('branch')].sort((first, second) =>
-    first.name.localeCompare(second.name),
+    compareNames(first.name, second.name),
   );
 
   return (

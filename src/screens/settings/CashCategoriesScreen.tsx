@@ -1,4 +1,5 @@
 import { getEntryType } from '@domain/cash/cashEntries';
+import { compareNames } from '@domain/compare';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +22,7 @@ export function CashCategoriesScreen(): ReactElement {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<{ category?: CashCategory } | null>(null);
   const categories = [...useRecords('cashCategory')].sort((first, second) =>
-    first.name.localeCompare(second.name),
+    compareNames(first.name, second.name),
   );
   const sections = SECTIONS.map((section) => ({
     ...section,

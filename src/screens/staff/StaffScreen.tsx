@@ -1,3 +1,4 @@
+import { compareNames } from '@domain/compare';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ export function StaffScreen(): ReactElement {
   const invitesQuery = useInvites();
   const invites = invitesQuery.data ?? [];
   const members = [...useRecords('staff')].sort((first, second) =>
-    first.name.localeCompare(second.name),
+    compareNames(first.name, second.name),
   );
 
   const startInvite = (): void => setIsInviting(true);

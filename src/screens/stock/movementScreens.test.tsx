@@ -1,33 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '@test/interactions';
-import { TEST_BRANCH_ID, TEST_NOW, TEST_TODAY } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
-import { kibble, kibbleStock } from '@test/stockRecords';
+import { kibble, kibbleStock, movement } from '@test/stockRecords';
 
 import { ItemMovementsScreen } from './ItemMovementsScreen';
 import { MovementDetailScreen } from './MovementDetailScreen';
-
-const movement = {
-  id: 7,
-  itemId: kibble.id,
-  itemName: 'Kibble',
-  unit: 'bag',
-  branchId: TEST_BRANCH_ID,
-  branchName: 'Kemang',
-  reason: 'sale',
-  qty: -2,
-  value: -120_000,
-  qtyAfter: 10,
-  valueAfter: 600_000,
-  businessDate: TEST_TODAY,
-  occurredAt: TEST_NOW,
-  saleId: 'sale-1',
-  saleNumber: 'KMG-A-0001',
-  supplier: '',
-  note: '',
-  actorName: 'Ayu Pratama',
-};
 
 describe('the history of an item', () => {
   const options = {

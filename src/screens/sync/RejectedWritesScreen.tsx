@@ -1,3 +1,4 @@
+import { compareStrings } from '@domain/compare';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ export function RejectedWritesScreen(): ReactElement {
   const pendingRejections = useRecordsBy('rejectedMutation', 'status', 'pending');
   // Oldest first: a later write may depend on an earlier one.
   const rejections = useMemo(
-    () => [...pendingRejections].sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
+    () => [...pendingRejections].sort((a, b) => compareStrings(a.createdAt, b.createdAt)),
     [pendingRejections],
   );
 

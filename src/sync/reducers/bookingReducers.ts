@@ -134,7 +134,7 @@ export function changeBookingStatus(
   return listFlaggedChanges(view, { booking, previous, today, isNewlyPlaced: false });
 }
 
-export const bookingReducers: Reducers = {
+export const bookingReducers = {
   'booking.create': (view, payload, context) => {
     if (view.get('booking', payload.id)) return [];
 
@@ -169,4 +169,4 @@ export const bookingReducers: Reducers = {
       ...listStatusEffects(view, booking, change, context),
     ];
   },
-};
+} satisfies Partial<Reducers>;

@@ -31,7 +31,7 @@ function addEntries(
   });
 }
 
-export const cashReducers: Reducers = {
+export const cashReducers = {
   'shift.open': (view, payload, { createdAt, staffId, deviceId }) => {
     if (view.get('shift', payload.id)) return [];
     return [
@@ -73,4 +73,4 @@ export const cashReducers: Reducers = {
 
   'cashEntry.addOpeningBalance': (view, payload, context) =>
     addEntries(view, [draftOpeningBalanceEntry(payload)], context),
-};
+} satisfies Partial<Reducers>;

@@ -2,7 +2,7 @@ import { CUSTOMER_DEFAULTS, PET_DEFAULTS } from '@domain/customers/customerDefau
 
 import { upsertRecord, type Reducers } from './reducer';
 
-export const customerReducers: Reducers = {
+export const customerReducers = {
   'customer.create': (view, payload, { createdAt }) => {
     if (view.get('customer', payload.id)) return [];
     return [upsertRecord('customer', { ...CUSTOMER_DEFAULTS, ...payload, createdAt })];
@@ -22,4 +22,4 @@ export const customerReducers: Reducers = {
     const pet = view.get('pet', payload.id);
     return pet ? [upsertRecord('pet', { ...pet, ...payload })] : [];
   },
-};
+} satisfies Partial<Reducers>;

@@ -20,7 +20,7 @@ const addCharge: Reducer<PayloadOf<'charge.add'>> = (view, payload, { createdAt 
   return [upsertRecord('charge', charge)];
 };
 
-export const recordEntryReducers: Reducers = {
+export const recordEntryReducers = {
   'charge.add': addCharge,
 
   'charge.remove': (view, { id }) => {
@@ -39,7 +39,10 @@ export const recordEntryReducers: Reducers = {
     if (!visit || !item || chargeChanges.length === 0 || hasVisitEnded(visit)) return chargeChanges;
 
     const fields = { petId: visit.petId, createdAt: context.createdAt };
-    return [...chargeChanges, upsertRecord('prescription', buildPrescription(payload, item, fields))];
+    return [
+      ...chargeChanges,
+      upsertRecord('prescription', buildPrescription(payload, item, fields)),
+    ];
   },
 
   'note.add': (view, payload, { createdAt, staffId }) => {
@@ -51,4 +54,4 @@ export const recordEntryReducers: Reducers = {
     if (view.get('attachment', payload.id)) return [];
     return [upsertRecord('attachment', { ...payload, authorId: staffId, createdAt })];
   },
-};
+} satisfies Partial<Reducers>;

@@ -37,7 +37,7 @@ export type Reducer<Payload> = (
   context: ReducerContext,
 ) => RecordChange[];
 
-export type Reducers = { [Type in MutationType]?: Reducer<PayloadOf<Type>> };
+export type Reducers = { [Type in MutationType]: Reducer<PayloadOf<Type>> };
 
 export function upsertRecord<Type extends RecordType>(
   type: Type,

@@ -6,7 +6,7 @@ import { resolveLines } from '@domain/sales/resolveLines';
 import { upsertRecord, type Reducers } from './reducer';
 import { predictStockAfterSale } from './stockConsumption';
 
-export const saleReducers: Reducers = {
+export const saleReducers = {
   'sale.complete': (view, payload, { createdAt, staffId, offlineCreated }) => {
     const branch = view.get('branch', payload.branchId);
     if (!branch || view.get('sale', payload.id)) return [];
@@ -38,4 +38,4 @@ export const saleReducers: Reducers = {
       ...stockLevels.map((level) => upsertRecord('stock', level)),
     ];
   },
-};
+} satisfies Partial<Reducers>;

@@ -32,7 +32,7 @@ function changeVisitCharges(
     .map((charge) => upsertRecord('charge', { ...charge, ...fields }));
 }
 
-export const visitReducers: Reducers = {
+export const visitReducers = {
   'visit.open': (view, payload, { createdAt }) => {
     const pet = view.get('pet', payload.petId);
     const branch = view.get('branch', payload.branchId);
@@ -47,7 +47,10 @@ export const visitReducers: Reducers = {
       timeZone: branch.timeZone,
       createdAt,
     });
-    return [upsertRecord('visit', visit), ...charges.map((charge) => upsertRecord('charge', charge))];
+    return [
+      upsertRecord('visit', visit),
+      ...charges.map((charge) => upsertRecord('charge', charge)),
+    ];
   },
 
   'visit.dismiss': (view, { id }, { createdAt }) => {
@@ -125,4 +128,4 @@ export const visitReducers: Reducers = {
       ...buildRoomCharges(source, nights).map((charge) => upsertRecord('charge', charge)),
     ];
   },
-};
+} satisfies Partial<Reducers>;

@@ -1,3 +1,4 @@
+import { compareStrings } from '../compare';
 import type { PaymentMethod } from '../enums';
 import { sumAmounts } from '../money';
 import type { RecordOf } from '../records';
@@ -43,7 +44,7 @@ export function calculateCarriedCash(
   deviceShifts: readonly RecordOf<'shift'>[],
   branchEntries: readonly RecordOf<'cashEntry'>[],
 ): number | null {
-  const [lastShift] = [...deviceShifts].sort((a, b) => b.openedAt.localeCompare(a.openedAt));
+  const [lastShift] = [...deviceShifts].sort((a, b) => compareStrings(b.openedAt, a.openedAt));
   const { closedAt, countedCash } = lastShift ?? {};
   if (!closedAt || typeof countedCash !== 'number') return null;
 

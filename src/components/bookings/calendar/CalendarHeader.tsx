@@ -63,7 +63,7 @@ export function CalendarHeader({
         onPress={() => setIsPickingDate(true)}
         style={styles.title}
       >
-        <Text variant="page" numberOfLines={1} style={styles.titleText}>
+        <Text variant="page" role="heading" numberOfLines={1} style={styles.titleText}>
           {title}
         </Text>
         <Icon name="chevron-down" size={16} tone="muted" />

@@ -1,3 +1,5 @@
+import { compareStrings } from '@domain/compare';
+
 import type { Charge } from '@/api/types';
 import { useRecordsBy } from '@/sync/hooks';
 
@@ -7,6 +9,6 @@ export function useVisitCharges(visitId: string): Charge[] {
     .filter((charge) => charge.reversal !== 'cancelled')
     .sort(
       (a, b) =>
-        a.createdAt.localeCompare(b.createdAt) || a.businessDate.localeCompare(b.businessDate),
+        compareStrings(a.createdAt, b.createdAt) || compareStrings(a.businessDate, b.businessDate),
     );
 }

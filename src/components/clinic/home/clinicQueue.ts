@@ -1,4 +1,5 @@
 import { isAwaitingPayment, sumCharges } from '@domain/charges/chargeAmounts';
+import { compareStrings } from '@domain/compare';
 import { groupBy } from '@domain/groupBy';
 
 import type { Charge, Visit } from '@/api/types';
@@ -23,18 +24,23 @@ export interface ClinicQueue {
 function listUnpaidVisits(charges: readonly Charge[]): UnpaidVisit[] {
   const newestFirst = charges
     .filter(isAwaitingPayment)
-    .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+    .sort((a, b) => compareStrings(b.createdAt, a.createdAt));
 
-  return [...groupBy(newestFirst, (charge) => charge.visitId)].flatMap(([visitId, visitCharges]) => {
-    const [latestCharge] = visitCharges;
-    if (!visitId || !latestCharge) return [];
-    const { petId, businessDate } = latestCharge;
-    return [{ visitId, petId, businessDate, total: sumCharges(visitCharges) }];
-  });
+  return [...groupBy(newestFirst, (charge) => charge.visitId)].flatMap(
+    ([visitId, visitCharges]) => {
+      const [latestCharge] = visitCharges;
+      if (!visitId || !latestCharge) return [];
+      const { petId, businessDate } = latestCharge;
+      return [{ visitId, petId, businessDate, total: sumCharges(visitCharges) }];
+    },
+  );
 }
 
-export function buildClinicQueue(visits: readonly Visit[], charges: readonly Charge[]): ClinicQueue {
-  const oldestFirst = [...visits].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+export function buildClinicQueue(
+  visits: readonly Visit[],
+  charges: readonly Charge[],
+): ClinicQueue {
+  const oldestFirst = [...visits].sort((a, b) => compareStrings(a.createdAt, b.createdAt));
   const openVisits = oldestFirst.filter((visit) => visit.status === 'open');
   return {
     waiting: openVisits.filter((visit) => !visit.startedAt),

@@ -1,4 +1,5 @@
 import { listRoomStays, listStaysOnNight } from '@domain/bookings/roomCapacity';
+import { compareNames } from '@domain/compare';
 import { useTranslation } from 'react-i18next';
 
 import type { Room, Visit } from '@/api/types';
@@ -36,5 +37,5 @@ export function useRoomChoices(visit: Visit): RoomChoice[] {
       ]);
       return { value: room.id, label: room.name, description, disabled: freeCount <= 0, room };
     })
-    .sort((a, b) => Number(a.disabled) - Number(b.disabled) || a.label.localeCompare(b.label));
+    .sort((a, b) => Number(a.disabled) - Number(b.disabled) || compareNames(a.label, b.label));
 }
