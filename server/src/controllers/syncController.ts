@@ -23,12 +23,10 @@ export function registerDevice({
   );
 }
 
-export async function pullChanges({
+export function pullChanges({
   context,
   query,
 }: ControllerRequest<{ query: PullQuery }>): Promise<PullResponse> {
-  if (query.deviceId && query.isQueueEmpty)
-    await deviceService.markDeviceSynced(context, query.deviceId);
   return pollChanges(context, query);
 }
 

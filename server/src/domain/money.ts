@@ -1,5 +1,8 @@
 import Big from 'big.js';
 
+import { ValidationError } from './errors';
+import { LIMITS } from './limits';
+
 // Every amount is an integer in the currency's minor unit.
 
 /** Rounds half away from zero. */
@@ -19,6 +22,17 @@ export function prorateAmount(
   denominator: Big.BigSource,
 ): number {
   return roundAmount(new Big(amount).times(numerator).div(denominator));
+}
+
+/** For a calculated amount; an input field checks its own limit. */
+export function assertAmountWithinLimit(field: string, amount: number): void {
+  if (amount > LIMITS.amount) {
+    throw new ValidationError(
+      'amount_too_large',
+      `${field} ${amount} exceeds the limit of ${LIMITS.amount}`,
+      { field, limit: LIMITS.amount },
+    );
+  }
 }
 
 export function sumAmounts(amounts: readonly number[]): number {

@@ -9,7 +9,7 @@ export const medicalRecordQuery = z.object({
   cursor: z
     .string()
     .transform((cursor) => cursor.split('_'))
-    .pipe(z.tuple([instantField, idField]))
+    .pipe(z.tuple([instantField.transform((instant) => new Date(instant)), idField]))
     .optional(),
 });
 export type MedicalRecordQuery = z.infer<typeof medicalRecordQuery>;

@@ -23,7 +23,7 @@ export const pullQuery = z.object({
   deviceId: idField.optional(),
   isQueueEmpty: booleanParameter
     .optional()
-    .describe('With deviceId, records that the device has sent everything'),
+    .describe('With deviceId and a current cursor, records that the device has sent everything'),
 });
 export type PullQuery = z.infer<typeof pullQuery>;
 

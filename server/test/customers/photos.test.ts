@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { PNG } from '../support/images';
 import { addStaff, createTestBusiness } from '../support/testBusiness';
 import { createClient, expectSuccess } from '../support/testClient';
 
-// Images of one pixel.
-const PNG = Buffer.from('iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==', 'base64');
+// An image of one pixel.
 const WEBP = Buffer.from('UklGRhoAAABXRUJQVlA4TA0AAAAvAAAAEAcQERGIiP4HAA==', 'base64');
 
 function putPhoto(client, path, content) {

@@ -10,8 +10,11 @@ import { addBranch, addStaff } from '../support/testBusiness';
 import { expectSuccess, type StaffClient } from '../support/testClient';
 import { appContext, setTime } from '../support/testServer';
 
-function markSynced(client: StaffClient) {
-  return expectSuccess(client.get('/sync', { deviceId: client.deviceId, isQueueEmpty: true }));
+async function markSynced(client: StaffClient) {
+  const { cursor } = await expectSuccess(client.get('/sync'));
+  return expectSuccess(
+    client.get('/sync', { since: cursor, deviceId: client.deviceId, isQueueEmpty: true }),
+  );
 }
 
 /** One sale of a product and of a consultation with a fee, and every device up to date. */

@@ -2,7 +2,9 @@ import { addDaysToDate, countDaysBetween, listDates } from '../dates';
 import type { Department } from '../enums';
 import { ValidationError } from '../errors';
 import { deriveId } from '../ids';
+import { assertAmountWithinLimit } from '../money';
 import type { RecordOf } from '../records';
+import { getChargeAmount } from './chargeAmounts';
 
 type Charge = RecordOf<'charge'>;
 
@@ -53,6 +55,7 @@ export function buildItemCharge(
       { name: item.name },
     );
   }
+  assertAmountWithinLimit('qty × price', getChargeAmount(fields));
   return {
     ...NEW_CHARGE,
     ...source,

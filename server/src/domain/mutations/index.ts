@@ -24,6 +24,14 @@ export type PayloadOf<Type extends MutationType> = z.infer<
 
 export const MUTATION_TYPES = Object.keys(mutationDefinitions) as MutationType[];
 
+/** Far deeper than any payload, and shallow enough to store a rejected one as JSON. */
+const MAX_PAYLOAD_DEPTH = 20;
+
+function isWithinDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  return maxDepth > 0 && Object.values(value).every((child) => isWithinDepth(child, maxDepth - 1));
+}
+
 /** `type` and `payload` are checked later, so that one bad mutation does not fail its whole push. */
 export const mutationEnvelope = z.object({
   id: idField,
@@ -33,7 +41,9 @@ export const mutationEnvelope = z.object({
   offlineCreated: z.boolean(),
   /** True when the app showed the write as saved before the server answered. */
   shownAsSaved: z.boolean().optional(),
-  payload: z.unknown(),
+  payload: z.unknown().refine((payload) => isWithinDepth(payload, MAX_PAYLOAD_DEPTH), {
+    message: `payload must nest at most ${MAX_PAYLOAD_DEPTH} levels`,
+  }),
 });
 
 export type MutationEnvelope = z.infer<typeof mutationEnvelope>;

@@ -1,5 +1,5 @@
 import type { PaymentMethod } from '../enums';
-import { ValidationError } from '../errors';
+import { NotFoundError, ValidationError } from '../errors';
 import { deriveId } from '../ids';
 import { prorateAmount, sumAmounts, sumQuantities } from '../money';
 import type { SaleLineRecord, SaleRecord } from './buildSale';
@@ -58,9 +58,7 @@ export function resolveReversedRanges(
 ): ReversedRange[] {
   return quantities.map(({ lineId, qty }) => {
     const line = sale.lines.find((candidate) => candidate.id === lineId);
-    if (!line) {
-      throw new ValidationError('line_mismatch', `lineId ${lineId} is not in sale ${sale.id}`);
-    }
+    if (!line) throw new NotFoundError('SaleLine', lineId);
     const refundableQty = getRefundableQty(sale, line);
     if (qty > refundableQty) {
       throw new ValidationError(

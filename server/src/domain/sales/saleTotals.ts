@@ -1,8 +1,7 @@
 import Big from 'big.js';
 
 import { ValidationError } from '../errors';
-import { LIMITS } from '../limits';
-import { multiplyAmount, prorateAmount, sumAmounts } from '../money';
+import { assertAmountWithinLimit, multiplyAmount, prorateAmount, sumAmounts } from '../money';
 import { allocateAmount } from './allocateAmount';
 
 export interface TaxSettings {
@@ -63,16 +62,6 @@ export function sumFigures(rows: readonly SalesFigures[]): SalesFigures {
   };
 }
 
-function assertWithinLimit(field: string, amount: number): void {
-  if (amount > LIMITS.amount) {
-    throw new ValidationError(
-      'amount_too_large',
-      `${field} ${amount} exceeds the limit of ${LIMITS.amount}`,
-      { field, limit: LIMITS.amount },
-    );
-  }
-}
-
 function assertValidDiscount(field: string, discount: number, amount: number): void {
   if (discount > amount) {
     throw new ValidationError(
@@ -92,7 +81,7 @@ function getPricePercent({ taxRate, pricesIncludeTax }: TaxSettings): Big {
 export function calculateAmountDue(sale: PricedSale<PricedLine>): AmountDue {
   const lineAmounts = sale.lines.map((line, index) => {
     const undiscountedAmount = multiplyAmount(line.price, line.qty);
-    assertWithinLimit(`lines.${index} amount`, undiscountedAmount);
+    assertAmountWithinLimit(`lines.${index} amount`, undiscountedAmount);
     assertValidDiscount(`lines.${index}.discount`, line.discount, undiscountedAmount);
     return undiscountedAmount - line.discount;
   });
@@ -102,7 +91,7 @@ export function calculateAmountDue(sale: PricedSale<PricedLine>): AmountDue {
   const tax = prorateAmount(subtotal, sale.taxRate, getPricePercent(sale));
   const unroundedTotal = sale.pricesIncludeTax ? subtotal : subtotal + tax;
   const total = roundToIncrement(unroundedTotal, sale.roundingIncrement);
-  assertWithinLimit('total', total);
+  assertAmountWithinLimit('total', total);
   return { subtotal, tax, rounding: total - unroundedTotal, total };
 }
 

@@ -88,6 +88,7 @@ export async function assertShiftIsOpen(
   branchId: string,
   shiftId: string | null | undefined,
 ): Promise<void> {
+  await getBranch(context, branchId);
   if (!shiftId) return;
   const shift = await getOwnedRow(context, Shift, shiftId);
   if (shift.branchId !== branchId || shift.closedAt) {

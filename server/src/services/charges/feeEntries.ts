@@ -1,4 +1,5 @@
 import { calculateDoctorFee } from '../../domain/charges/chargeAmounts';
+import { assertAmountWithinLimit } from '../../domain/money';
 import type { Charge } from '../../models/Charge';
 import { DoctorFee } from '../../models/DoctorFee';
 import { FeeEntry } from '../../models/FeeEntry';
@@ -16,6 +17,8 @@ export async function accrueFee(context: WriteContext, charge: Charge): Promise<
   });
   if (!rule) return;
 
+  const amount = calculateDoctorFee(rule, charge);
+  assertAmountWithinLimit('fee', amount);
   await FeeEntry.create(
     {
       businessId: charge.businessId,
@@ -28,7 +31,7 @@ export async function accrueFee(context: WriteContext, charge: Charge): Promise<
       serviceName: charge.name,
       feeType: rule.feeType,
       feeValue: rule.value,
-      amount: calculateDoctorFee(rule, charge),
+      amount,
       actorId: context.actor.staffId,
       createdAt: charge.createdAt,
     },

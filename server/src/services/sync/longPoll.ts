@@ -5,12 +5,13 @@ import { reauthenticate } from '../account/authentication';
 import type { StaffContext } from '../context';
 import { runReadTransaction } from '../transactions';
 import { decodeCursor } from './cursor';
+import { markDeviceSynced } from './deviceService';
 import { pullChanges } from './pullService';
 
 /** Like `pullChanges`, but when nothing is new it waits for a change, up to `timeoutSeconds`. */
 export async function pollChanges(
   context: StaffContext,
-  { since, timeoutSeconds = 0 }: PullQuery,
+  { since, timeoutSeconds = 0, deviceId, isQueueEmpty }: PullQuery,
 ): Promise<PullResponse> {
   const wakeController = new AbortController();
   // Subscribe before reading, or a commit between the two would be missed.
@@ -23,7 +24,12 @@ export async function pollChanges(
     );
     if (!since || page.requiresReset) return page;
 
-    const isUnchanged = page.version === decodeCursor(since).version;
+    // A device that is still loading a new copy has yet to replay its recent mutations.
+    const cursor = decodeCursor(since);
+    const hasCompleteCopy = cursor.version >= cursor.baseVersion;
+    if (deviceId && isQueueEmpty && hasCompleteCopy) await markDeviceSynced(context, deviceId);
+
+    const isUnchanged = page.version === cursor.version;
     if (isUnchanged && timeoutSeconds > 0) {
       await waitForAbort(wakeController.signal, timeoutSeconds * 1_000);
     } else if (!page.records.some(({ id }) => id === context.actor.staffId)) {
