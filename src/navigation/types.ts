@@ -2,6 +2,7 @@ import type { Permission } from '@domain/permissions';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import type { DestinationName } from './destinations';
 import type { AccountParamList } from './features/account';
 import type { BookingsParamList } from './features/bookings';
 import type { CashParamList } from './features/cash';
@@ -45,6 +46,8 @@ export interface ScreenDefinition {
   component: (props: never) => ReactNode;
   /** The URL pattern, such as `customers/:customerId`. Other params go in the query string. */
   path: string;
+  /** The destination below it when a link opens it. Defaults to the first segment of `path`. */
+  section?: DestinationName;
   /** Converts params that are not strings when they are read from a URL. */
   parse?: Record<string, (value: string) => unknown>;
   /** The screen exists only for users who hold this permission, or any one of these. */

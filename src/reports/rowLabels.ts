@@ -7,6 +7,7 @@ import type { ReportRow } from '@/api/reports';
 import type { Tone } from '@/theme';
 
 import type { BreakdownDefinition, Wording } from './definition';
+import type { FigureName } from './figures';
 import { formatBucket } from './periodLabels';
 
 type LabelledRow = Pick<ReportRow, 'key' | 'label'>;
@@ -88,4 +89,9 @@ export function getRowLabel(
   wording: Wording,
 ): string {
   return getLabel(row, wording);
+}
+
+/** The rounding row is part of `total` only, so its other figures are not shown as zeros. */
+export function hasFigure(row: ReportRow, figure: FigureName): boolean {
+  return row.key !== ROUNDING_KEY || figure === 'total';
 }

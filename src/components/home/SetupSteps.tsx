@@ -66,6 +66,14 @@ export function SetupSteps(): ReactElement | null {
           />
         ))}
       </ListCard>
+      <ListCard>
+        <ListRow
+          icon="cloud-upload-outline"
+          title={t('dashboard.setup.import.title')}
+          subtitle={t('dashboard.setup.import.hint')}
+          onPress={() => navigate('Import')}
+        />
+      </ListCard>
     </Stack>
   );
 }

@@ -112,7 +112,6 @@ function useFlaggedItems(branchIds: readonly string[]): AttentionItem[] {
   const doubleBookings = useBranchRecords('booking', branchIds).filter(
     (booking) => booking.hasConflict,
   );
-  const negativeLevels = useStockAlerts(branchIds).negative;
   const rejections = useRecordsBy('rejectedMutation', 'status', 'pending');
   const { rejectedCount } = useSyncStatus();
 
@@ -136,7 +135,11 @@ function useFlaggedItems(branchIds: readonly string[]): AttentionItem[] {
       icon: 'flag-outline',
       count: flaggedSales.length,
       isVisible: can('reverseSales'),
-      onPress: () => navigate('Transactions', { status: 'flagged' }),
+      onPress: () =>
+        navigate('Transactions', {
+          status: 'flagged',
+          branchId: branchIds.length === 1 ? branchIds[0] : undefined,
+        }),
     },
     {
       key: 'doubleBookings',
@@ -144,14 +147,6 @@ function useFlaggedItems(branchIds: readonly string[]): AttentionItem[] {
       count: doubleBookings.length,
       isVisible: can('manageBookings'),
       onPress: () => navigate('BookingDetail', { bookingId: doubleBookings[0]?.id ?? '' }),
-    },
-    {
-      key: 'negativeStock',
-      icon: 'cube-outline',
-      count: negativeLevels.length,
-      isVisible: can('manageStock'),
-      onPress: () =>
-        navigate('Stock', { filter: 'negative', branchId: negativeLevels[0]?.branchId }),
     },
   ] as const;
 
@@ -167,11 +162,32 @@ function useFlaggedItems(branchIds: readonly string[]): AttentionItem[] {
     }));
 }
 
+/** One item per branch, because the stock list shows one branch at a time. */
+function useNegativeStockItems(branchIds: readonly string[]): AttentionItem[] {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { can } = useSession();
+  const getBranchName = useBranchName();
+  const { negative } = useStockAlerts(branchIds);
+  if (!can('manageStock')) return [];
+
+  return [...groupBy(negative, (level) => level.branchId)].map(([branchId, levels]) => ({
+    key: `negativeStock:${branchId}`,
+    icon: 'cube-outline',
+    tone: 'error',
+    title: t('dashboard.attention.negativeStock', { count: levels.length }),
+    subtitle:
+      branchIds.length > 1 ? getBranchName(branchId) : t('dashboard.attention.hints.negativeStock'),
+    onPress: () => navigate('Stock', { filter: 'negative', branchId }),
+  }));
+}
+
 /** What this user should resolve, in the branches `branchIds`. */
 export function useAttentionItems(branchIds: readonly string[]): AttentionItem[] {
   return [
     ...useUnbilledItems(branchIds),
     ...useShortDrawerItems(branchIds),
     ...useFlaggedItems(branchIds),
+    ...useNegativeStockItems(branchIds),
   ];
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ReportRow } from '@/api/reports';
 import { DataTable, Stack, Text, type DataColumn } from '@/components/ui';
 import { formatFigure, type FigureName } from '@/reports/figures';
-import { getRowLabel } from '@/reports/rowLabels';
+import { getRowLabel, hasFigure } from '@/reports/rowLabels';
 import { getLabelSortField, type RowSort } from '@/reports/rowSort';
 
 import type { RowListProps } from './RankedRows';
@@ -68,21 +68,24 @@ export function BreakdownTable({
       sortable: true,
       minWidth: Math.max(MIN_FIGURE_WIDTH, textLength * CHARACTER_WIDTH + CELL_PADDING),
       total,
-      renderCell: (row) => (
-        <Text
-          weight={figure === emphasisedFigure ? 'bold' : 'regular'}
-          tone={(row[figure] ?? 0) < 0 ? 'error' : 'default'}
-        >
-          {formatValue(row[figure])}
-        </Text>
-      ),
+      renderCell: (row) =>
+        hasFigure(row, figure) ? (
+          <Text
+            weight={figure === emphasisedFigure ? 'bold' : 'regular'}
+            tone={(row[figure] ?? 0) < 0 ? 'error' : 'default'}
+          >
+            {formatValue(row[figure])}
+          </Text>
+        ) : (
+          ''
+        ),
     };
     const changeColumn: DataColumn<ReportRow> = {
       key: 'change',
       title: t('reports.rows.change'),
       numeric: true,
       minWidth: CHANGE_WIDTH,
-      renderCell: (row) => <RowChange row={row} figure={figure} />,
+      renderCell: (row) => (hasFigure(row, figure) ? <RowChange row={row} figure={figure} /> : ''),
     };
     return figure === breakdown.comparedFigure ? [figureColumn, changeColumn] : [figureColumn];
   }

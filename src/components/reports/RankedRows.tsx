@@ -6,7 +6,7 @@ import type { ReportRow } from '@/api/reports';
 import { ListCard, ListRow } from '@/components/ui';
 import type { BreakdownDefinition, Wording } from '@/reports/definition';
 import { FIGURES, formatFigure, type FigureName, type FigureValues } from '@/reports/figures';
-import { findEnumValue, getRowLabel } from '@/reports/rowLabels';
+import { findEnumValue, getRowLabel, hasFigure } from '@/reports/rowLabels';
 
 import { RankedRow } from './RankedRow';
 import { RowChange } from './RowChange';
@@ -114,7 +114,7 @@ export function RankedRows({
   return (
     <ListCard>
       {header}
-      {rows.map(renderRow)}
+      {rows.filter((row) => hasFigure(row, figure)).map(renderRow)}
     </ListCard>
   );
 }

@@ -107,6 +107,7 @@ export const messages = {
       staff: 'Cashiers, doctors and groomers',
       sale: 'It shows up here and in Reports',
     },
+    import: { title: 'Import a spreadsheet', hint: 'Your products and customers at once' },
   },
 };
 

@@ -109,6 +109,7 @@ export const messages: typeof en.messages = {
       staff: 'Kasir, dokter, dan groomer',
       sale: 'Langsung muncul di sini dan di Laporan',
     },
+    import: { title: 'Impor spreadsheet', hint: 'Produk dan pelanggan Anda sekaligus' },
   },
 };
 

@@ -47,6 +47,7 @@ export const bookingsScreens: ScreenDefinition[] = [
     name: 'DoctorSlots',
     component: DoctorSlotsScreen,
     path: 'doctor-slots',
+    section: 'Bookings',
     permission: 'manageBusiness',
   },
 ];

@@ -25,10 +25,28 @@ const permission = 'useMedicalRecords';
 export const clinicScreens: ScreenDefinition[] = [
   { name: 'Clinic', component: ClinicScreen, path: 'clinic', permission },
   { name: 'WalkIn', component: WalkInScreen, path: 'clinic/walk-in', permission: 'manageBookings' },
-  { name: 'Visit', component: VisitScreen, path: 'visits/:visitId', permission },
-  { name: 'Examination', component: ExaminationScreen, path: 'visits/:visitId/examination', permission },
+  { name: 'Visit', component: VisitScreen, path: 'visits/:visitId', section: 'Clinic', permission },
+  {
+    name: 'Examination',
+    component: ExaminationScreen,
+    path: 'visits/:visitId/examination',
+    section: 'Clinic',
+    permission,
+  },
   { name: 'Inpatients', component: InpatientsScreen, path: 'clinic/inpatients', permission },
   { name: 'MedicalRecord', component: MedicalRecordScreen, path: 'pets/:petId/record', permission },
-  { name: 'DoctorFees', component: DoctorFeesScreen, path: 'doctor-fees', permission: 'manageBusiness' },
-  { name: 'ChargeDetail', component: ChargeDetailScreen, path: 'charges/:chargeId', permission },
+  {
+    name: 'DoctorFees',
+    component: DoctorFeesScreen,
+    path: 'doctor-fees',
+    section: 'Staff',
+    permission: 'manageBusiness',
+  },
+  {
+    name: 'ChargeDetail',
+    component: ChargeDetailScreen,
+    path: 'charges/:chargeId',
+    section: 'Clinic',
+    permission,
+  },
 ];

@@ -21,10 +21,31 @@ export type CustomersParamList = {
 
 export const customersScreens: ScreenDefinition[] = [
   { name: 'Customers', component: CustomersScreen, path: 'customers', permission: 'viewCustomers' },
-  { name: 'CustomerDetail', component: CustomerDetailScreen, path: 'customers/:customerId', permission: 'viewCustomers' },
-  { name: 'CustomerForm', component: CustomerFormScreen, path: 'customers/edit', permission: 'manageCustomers' },
-  { name: 'Marketing', component: MarketingScreen, path: 'marketing', permission: 'exportMarketing' },
+  {
+    name: 'CustomerDetail',
+    component: CustomerDetailScreen,
+    path: 'customers/:customerId',
+    permission: 'viewCustomers',
+  },
+  {
+    name: 'CustomerForm',
+    component: CustomerFormScreen,
+    path: 'customers/edit',
+    permission: 'manageCustomers',
+  },
+  {
+    name: 'Marketing',
+    component: MarketingScreen,
+    path: 'marketing',
+    section: 'Customers',
+    permission: 'exportMarketing',
+  },
   { name: 'Pets', component: PetsScreen, path: 'pets', permission: 'viewCustomers' },
-  { name: 'PetDetail', component: PetDetailScreen, path: 'pets/:petId', permission: 'viewCustomers' },
+  {
+    name: 'PetDetail',
+    component: PetDetailScreen,
+    path: 'pets/:petId',
+    permission: 'viewCustomers',
+  },
   { name: 'PetForm', component: PetFormScreen, path: 'pets/edit', permission: 'manageCustomers' },
 ];

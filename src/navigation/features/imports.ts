@@ -9,5 +9,11 @@ export type ImportsParamList = {
 };
 
 export const importsScreens: ScreenDefinition[] = [
-  { name: 'Import', component: ImportScreen, path: 'import', permission: 'manageStock' },
+  {
+    name: 'Import',
+    component: ImportScreen,
+    path: 'import',
+    section: 'Catalog',
+    permission: 'manageStock',
+  },
 ];

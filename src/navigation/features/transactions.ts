@@ -6,7 +6,10 @@ import { TransactionsScreen } from '@/screens/transactions/TransactionsScreen';
 import type { ScreenDefinition } from '../types';
 
 export type TransactionsParamList = {
-  Transactions: { customerId?: string; shiftId?: string; status?: SaleStatusFilter } | undefined;
+  /** With another param and no `branchId`, it lists every branch that the user may see. */
+  Transactions:
+    | { customerId?: string; shiftId?: string; status?: SaleStatusFilter; branchId?: string }
+    | undefined;
   SaleDetail: { saleId: string };
 };
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildRecord, TEST_TODAY } from '@test/records';
+import { buildRecord, TEST_BRANCH_ID, TEST_TODAY } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 
 import { HomeScreen } from './HomeScreen';
@@ -33,8 +33,49 @@ it('leads from a flagged sale to the flagged transactions', async () => {
   fireEvent.press(screen.getByText('1 flagged sale'));
 
   expect(navigation.actions).toMatchObject([
-    { payload: { name: 'Transactions', params: { status: 'flagged' } } },
+    { payload: { name: 'Transactions', params: { status: 'flagged', branchId: TEST_BRANCH_ID } } },
   ]);
+});
+
+it('offers the spreadsheet import during set-up', async () => {
+  const { navigation } = await renderScreen(<HomeScreen />);
+
+  fireEvent.press(screen.getByText('Import a spreadsheet'));
+
+  expect(navigation.actions).toMatchObject([{ payload: { name: 'Import' } }]);
+});
+
+describe('low stock in all branches', () => {
+  const otherBranch = buildRecord('branch', { name: 'Depok' });
+
+  async function pressLowStockTile(branchIds) {
+    const item = buildRecord('item');
+    const stock = branchIds.map((branchId) =>
+      buildRecord('stock', { branchId, itemId: item.id, qty: 1, minQty: 5 }),
+    );
+    const branch = [buildRecord('branch', { id: TEST_BRANCH_ID }), otherBranch];
+    const rendered = await renderScreen(<HomeScreen />, {
+      records: { branch, item: [item], stock },
+    });
+    fireEvent.press(screen.getByRole('button', { name: 'Branch: Kemang' }));
+    fireEvent.press(screen.getByRole('radio', { name: 'All branches' }));
+    fireEvent.press(screen.getByText('Low stock'));
+    return rendered;
+  }
+
+  it('opens the only branch that is low', async () => {
+    const { navigation } = await pressLowStockTile([otherBranch.id]);
+
+    expect(navigation.actions).toMatchObject([
+      { payload: { name: 'Stock', params: { filter: 'low', branchId: otherBranch.id } } },
+    ]);
+  });
+
+  it('lists the count of each branch when several are low', async () => {
+    await pressLowStockTile([TEST_BRANCH_ID, otherBranch.id]);
+
+    expect(screen.getByRole('radio', { name: /Depok/ })).toHaveTextContent(/1 item/);
+  });
 });
 
 it.each([

@@ -51,11 +51,11 @@ export function TransactionsScreen({
   route,
 }: ScreenProps<'Transactions'>): ReactElement {
   const { branch } = useSession();
-  const { customerId, shiftId, status } = route.params ?? {};
+  const { customerId, shiftId, status, branchId } = route.params ?? {};
   const initialFilters: Filters = {
     search: '',
     dates: 'all',
-    branch: customerId || shiftId || status ? 'all' : branch.id,
+    branch: branchId ?? (customerId || shiftId || status ? 'all' : branch.id),
     status: SALE_STATUS_FILTERS.find((candidate) => candidate === status),
     customerId,
     shiftId,

@@ -79,6 +79,18 @@ describe('headline', () => {
 });
 
 describe('breakdowns', () => {
+  it('leaves rounding out of a ranking by net sales', async () => {
+    const report = buildSalesReport();
+    const roundingRow = { key: '_rounding', label: '', netSales: 0, rounding: 100, total: 100 };
+    await renderReport({
+      routes: { 'GET /reports/sales': () => ({ ...report, rows: [...report.rows, roundingRow] }) },
+    });
+
+    await screen.findByRole('button', { name: /Clinic.*30%/ });
+
+    expect(screen.queryByText('Not part of net sales')).not.toBeOnTheScreen();
+  });
+
   it("opens a row's records", async () => {
     const { navigation } = await renderReport();
 
