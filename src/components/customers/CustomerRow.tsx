@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Customer } from '@/api/types';
 import { Avatar, Badge, ListRow } from '@/components/ui';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useIsPending, useRecordsBy } from '@/sync/hooks';
 
 interface CustomerRowProps {
@@ -24,7 +25,7 @@ export function CustomerRow({ customer, ...rowProps }: CustomerRowProps): ReactE
       {...rowProps}
       leading={<Avatar name={customer.name} size={44} />}
       title={customer.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={isPending && <Badge tone="warning" label={t('common.savedHere')} />}
     />
   );

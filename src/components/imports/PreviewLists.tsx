@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ImportResult } from '@/api/imports';
 import { Badge, ListRow } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 
 import { ExpandableList } from './ExpandableList';
 import { useFieldLabel } from './useFieldLabel';
@@ -19,11 +20,17 @@ export function ProblemRows({ preview }: { preview: ImportResult }): ReactElemen
       key={index}
       icon="alert"
       tone="warning"
-      title={[t('imports.row', { number: rowNumber }), getFieldLabel(column)].filter(Boolean).join(' · ')}
+      title={joinDetails([t('imports.row', { number: rowNumber }), getFieldLabel(column)])}
       subtitle={t(`imports.problems.${code}`, { value })}
     />
   ));
-  return <ExpandableList title={t('imports.review.problems')} totalCount={preview.errorCount} rows={rows} />;
+  return (
+    <ExpandableList
+      title={t('imports.review.problems')}
+      totalCount={preview.errorCount}
+      rows={rows}
+    />
+  );
 }
 
 export function PreviewRows({ preview }: { preview: ImportResult }): ReactElement {
@@ -36,22 +43,39 @@ export function PreviewRows({ preview }: { preview: ImportResult }): ReactElemen
       ? preview.rows.map((row) => ({
           row,
           value: money(row.price),
-          details: [row.sku, t('imports.review.stock', { qty: quantity(row.qty) }), t('imports.review.cost', { cost: money(row.cost) })],
+          details: [
+            row.sku,
+            t('imports.review.stock', { qty: quantity(row.qty) }),
+            t('imports.review.cost', { cost: money(row.cost) }),
+          ],
         }))
       : preview.rows.map((row) => ({
           row,
           value: undefined,
-          details: [row.phone || row.email, ...row.pets.map(({ name, birthDate }) => (birthDate ? `${name} (${date(birthDate)})` : name))],
+          details: [
+            row.phone || row.email,
+            ...row.pets.map(({ name, birthDate }) =>
+              birthDate ? `${name} (${date(birthDate)})` : name,
+            ),
+          ],
         }));
 
   const rows = descriptions.map(({ row, value, details }) => (
     <ListRow
       key={row.rowNumber}
       title={row.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       value={value}
-      trailing={<Badge tone={ACTION_TONES[row.action]} label={t(`imports.actions.${row.action}`)} />}
+      trailing={
+        <Badge tone={ACTION_TONES[row.action]} label={t(`imports.actions.${row.action}`)} />
+      }
     />
   ));
-  return <ExpandableList title={t('imports.review.rows')} totalCount={create + update + unchanged} rows={rows} />;
+  return (
+    <ExpandableList
+      title={t('imports.review.rows')}
+      totalCount={create + update + unchanged}
+      rows={rows}
+    />
+  );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickerField } from '@/components/ui';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useRecord } from '@/sync/hooks';
 
 import { PetPicker } from './PetPicker';
@@ -25,7 +26,7 @@ export function PetField({ value, label, error, disabled, onChange }: PetFieldPr
     <>
       <PickerField
         label={label ?? t('customers.pet.label')}
-        valueText={[pet?.name, owner?.name].filter(Boolean).join(' · ')}
+        valueText={joinDetails([pet?.name, owner?.name])}
         icon="search-outline"
         warning={pet?.alerts || undefined}
         error={error}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Pet } from '@/api/types';
 import { useToday } from '@/contexts/useToday';
+import { joinDetails } from '@/i18n/joinDetails';
 
 const MAX_MONTHS_SHOWN_AS_WEEKS = 2;
 const MAX_MONTHS_SHOWN_AS_MONTHS = 23;
@@ -47,7 +48,7 @@ export function usePetText(): PetText {
     // A no-break space keeps the number on the line of its unit.
     const age = formatAge(pet)?.replace(' ', '\u00a0');
     const parts = [pet.breed || formatSpecies(pet.species), sex, age];
-    return parts.filter(Boolean).join(' · ');
+    return joinDetails(parts);
   };
 
   return { formatSpecies, formatAge, describePet };
