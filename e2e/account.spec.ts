@@ -7,15 +7,12 @@ import {
   createUniqueEmail,
   TEST_PASSWORD,
 } from './support/api';
+import { pressButtonContaining } from './support/controls';
 import { waitForEmailCode } from './support/inbox';
 import { signIn } from './support/signIn';
 
 async function fillField(page: Page, name: string, text: string): Promise<void> {
   await page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).click();
 }
 
 test('an invited doctor registers and joins with the e-mailed code', async ({ page }) => {
@@ -24,14 +21,14 @@ test('an invited doctor registers and joins with the e-mailed code', async ({ pa
   await callApi(owner, 'POST', '/invites', { email, role: 'doctor', branchIds: [branchId] });
   await page.goto('./');
 
-  await pressButton(page, 'Create an account');
+  await pressButtonContaining(page, 'Create an account');
   await fillField(page, 'Your name', 'Sari');
   await fillField(page, 'E-mail', email);
   await fillField(page, 'Password', TEST_PASSWORD);
-  await pressButton(page, 'Create account');
-  await pressButton(page, 'Join with an invite');
+  await pressButtonContaining(page, 'Create account');
+  await pressButtonContaining(page, 'Join with an invite');
   await fillField(page, 'Invite code', await waitForEmailCode(email));
-  await pressButton(page, 'Join');
+  await pressButtonContaining(page, 'Join');
 
   await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
 });
@@ -41,11 +38,11 @@ test('a user who forgot their password signs in with an e-mailed code', async ({
   await page.goto('./');
   await fillField(page, 'E-mail', owner.email);
 
-  await pressButton(page, 'Forgot your password?');
-  await pressButton(page, 'Send code');
+  await pressButtonContaining(page, 'Forgot your password?');
+  await pressButtonContaining(page, 'Send code');
   await fillField(page, 'Code', await waitForEmailCode(owner.email));
   await fillField(page, 'New password', 'another-long-password');
-  await pressButton(page, 'Save and sign in');
+  await pressButtonContaining(page, 'Save and sign in');
 
   await expect(page.getByRole('tab', { name: 'Sell' })).toBeVisible();
 });
@@ -54,7 +51,7 @@ test('the chosen branch is remembered after a reload', async ({ page }) => {
   const business = await createBusiness();
   await createBranch(business);
   await signIn(page, business.owner, 'switch-branch');
-  await pressButton(page, 'Menteng');
+  await pressButtonContaining(page, 'Menteng');
   const currentBranch = page.getByRole('button', { name: /Current/ });
   await expect(currentBranch).toContainText('Menteng');
 

@@ -4,14 +4,11 @@ import { getWeekday } from '@domain/dates';
 
 import { callApi, createBusiness, type TestBusiness } from './support/api';
 import { createClinicBusiness, createPet, getDateFromToday } from './support/bookings';
+import { pressButton } from './support/controls';
 import { signIn } from './support/signIn';
 
 function getNextMonday(): string {
   return getDateFromToday(8 - (getWeekday(getDateFromToday(0)) || 7));
-}
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 async function startBooking(page: Page, petName: string): Promise<void> {

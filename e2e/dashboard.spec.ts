@@ -9,7 +9,7 @@ import {
   receiveStock,
   TEST_PASSWORD,
 } from './support/api';
-import { ringUpSale } from './support/sell';
+import { completeSale } from './support/sell';
 import { signIn } from './support/signIn';
 
 const getSalesTile = (page: Page) => page.getByRole('group', { name: 'Sales today' });
@@ -26,7 +26,7 @@ async function chooseScope(page: Page, name: string) {
 
 async function sellKibble(page: Page, qty: number) {
   await page.getByRole('tab', { name: 'Sell' }).click();
-  await ringUpSale(page, { items: [{ name: 'Kibble', qty }] });
+  await completeSale(page, { items: [{ name: 'Kibble', qty }] });
   await pressButton(page, 'New sale');
 }
 

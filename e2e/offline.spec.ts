@@ -8,7 +8,7 @@ import {
   receiveStock,
   type TestBusiness,
 } from './support/api';
-import { getItemTile, ringUpSale } from './support/sell';
+import { getItemTile, completeSale } from './support/sell';
 import { signIn } from './support/signIn';
 
 test.use({ serviceWorkers: 'allow' });
@@ -45,7 +45,7 @@ test("acceptance check 9: a sale made offline survives a reload and reaches the 
   await openSellForOfflineUse(page, cashier);
 
   await context.setOffline(true);
-  await ringUpSale(page, { items: [{ name: 'Kibble', qty: 2 }] });
+  await completeSale(page, { items: [{ name: 'Kibble', qty: 2 }] });
   await page.getByRole('button', { name: 'New sale' }).click();
   await page.reload();
 
@@ -71,9 +71,9 @@ test('two tabs that sell offline give their sales different numbers', async ({ p
   await expect(takeOverButton).toBeVisible();
 
   await context.setOffline(true);
-  await ringUpSale(page, { items: [{ name: 'Kibble' }] });
+  await completeSale(page, { items: [{ name: 'Kibble' }] });
   await takeOverButton.click();
-  await ringUpSale(secondTab, { items: [{ name: 'Litter' }] });
+  await completeSale(secondTab, { items: [{ name: 'Litter' }] });
   await page.close();
   await context.setOffline(false);
 

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8 } from 'fflate';
 
 import {
   createBranch,
@@ -15,6 +14,7 @@ import {
   type TestBusiness,
 } from './support/api';
 import { createClinic, finishVisit, openWalkIn } from './support/clinic';
+import { downloadZip } from './support/files';
 import { signIn } from './support/signIn';
 
 /** Kemang sold 2 less a discount of 10,000, by e-wallet and debit card; Menteng sold 3 for cash. */
@@ -70,16 +70,6 @@ async function chooseFilter(page: Page, filter: string, option: string): Promise
   await page.getByRole('dialog').getByRole('radio', { name: option }).click();
 }
 
-async function downloadZip(page: Page, buttonName: string) {
-  const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName, exact: true }).click();
-  const download = await downloadEvent;
-  return {
-    fileName: download.suggestedFilename(),
-    files: unzipSync(await readFile(await download.path())),
-  };
-}
-
 function parseSummary(bytes: Uint8Array = new Uint8Array()): Record<string, string> {
   const rows = parse(strFromU8(bytes), { bom: true, fromLine: 2 });
   return Object.fromEntries(rows);
@@ -114,7 +104,9 @@ test("acceptance check 12: a month's sales download as a ZIP whose totals equal 
 }) => {
   await openAsOwner(page, await createShopWithSales(), 'reports/sales?view=statement');
 
-  const { fileName, files } = await downloadZip(page, 'Download');
+  const { fileName, files } = await downloadZip(
+    page.getByRole('button', { name: 'Download', exact: true }),
+  );
 
   expect(fileName).toMatch(/^pawtally-sales-all-\d{4}-\d{2}-01-\d{4}-\d{2}-\d{2}\.zip$/);
   const summary = parseSummary(files['summary.csv']);
@@ -135,7 +127,9 @@ test("acceptance check 12: a month's sales download as a ZIP whose totals equal 
 test('the month-end ZIP holds every report', async ({ page }) => {
   await openAsOwner(page, await createShopWithSales(), 'reports');
 
-  const { files } = await downloadZip(page, 'Month-end ZIP of all reports');
+  const { files } = await downloadZip(
+    page.getByRole('button', { name: 'Month-end ZIP of all reports', exact: true }),
+  );
 
   expect(Object.keys(files).filter((name) => name.endsWith('/summary.csv'))).toEqual([
     'sales/summary.csv',

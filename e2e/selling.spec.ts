@@ -8,7 +8,7 @@ import {
   receiveStock,
   type TestBusiness,
 } from './support/api';
-import { fillCart, getItemTile, payCart, ringUpSale } from './support/sell';
+import { fillCart, getItemTile, payCart, completeSale } from './support/sell';
 import { signIn } from './support/signIn';
 
 const ITEM_NAME = 'Salmon cat food';
@@ -44,7 +44,7 @@ test('acceptance check 2: two at 100,000 less 10,000 total 210,900 and leave a s
   const business = await createShop();
   await signIn(page, business.owner, 'sell');
 
-  await ringUpSale(page, { items: DISCOUNTED_PAIR });
+  await completeSale(page, { items: DISCOUNTED_PAIR });
 
   await expect(getAmountRow(page, /^Total: Rp\s210,900$/)).toBeVisible();
   await expect.poll(() => listServerTotals(business)).toEqual([210_900]);
@@ -56,7 +56,7 @@ test('acceptance check 2: with rounding at 500 the same sale totals 211,000', as
   const business = await createShop({ roundingIncrement: 500 });
   await signIn(page, business.owner, 'sell');
 
-  await ringUpSale(page, { items: DISCOUNTED_PAIR });
+  await completeSale(page, { items: DISCOUNTED_PAIR });
 
   await expect(getAmountRow(page, 'Rounding: +100')).toBeVisible();
   await expect(getAmountRow(page, /^Total: Rp\s211,000$/)).toBeVisible();
@@ -71,7 +71,7 @@ test('acceptance check 3: a payment split between e-wallet and debit is reported
   const business = await createShop({ roundingIncrement: 500 });
   await signIn(page, business.owner, 'sell');
 
-  await ringUpSale(page, {
+  await completeSale(page, {
     items: DISCOUNTED_PAIR,
     payments: [
       { method: 'E-wallet', amount: 100_000 },
@@ -90,7 +90,7 @@ test('acceptance check 3: a payment split between e-wallet and debit is reported
 test('acceptance check 4: a cashier sees no Void button on a completed sale', async ({ page }) => {
   const business = await createShop();
   await signIn(page, await inviteStaff(business, { role: 'cashier', name: 'Citra' }), 'sell');
-  await ringUpSale(page, { items: [{ name: ITEM_NAME }] });
+  await completeSale(page, { items: [{ name: ITEM_NAME }] });
 
   await openLatestSale(page);
 
@@ -101,7 +101,7 @@ test('acceptance check 4: a cashier sees no Void button on a completed sale', as
 test('an Owner voids a sale, which restores its stock', async ({ page }) => {
   const business = await createShop();
   await signIn(page, business.owner, 'sell');
-  await ringUpSale(page, { items: DISCOUNTED_PAIR });
+  await completeSale(page, { items: DISCOUNTED_PAIR });
   await openLatestSale(page);
 
   await page.getByRole('button', { name: 'Void' }).click();
@@ -156,7 +156,7 @@ test('a receipt prints without a connection', async ({ page, context }) => {
   await signIn(page, business.owner, 'sell');
   await expect(getItemTile(page, ITEM_NAME)).toBeVisible();
   await context.setOffline(true);
-  await ringUpSale(page, { items: DISCOUNTED_PAIR });
+  await completeSale(page, { items: DISCOUNTED_PAIR });
 
   await page.getByRole('button', { name: 'Print' }).click();
 

@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, test } from '@playwright/test';
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8 } from 'fflate';
 
 import { createBusiness, createItem, inviteStaff } from './support/api';
+import { downloadZip } from './support/files';
 import { signIn } from './support/signIn';
 
 test("deactivating a cashier locks the cashier's open app", async ({ page, browser }) => {
@@ -38,11 +37,7 @@ test('the Owner downloads all of the data', async ({ page }) => {
   await createItem(business, { name: 'Kibble' });
   await signIn(page, business.owner, 'settings');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: 'Download all data' }).click(),
-  ]);
+  const { files } = await downloadZip(page.getByRole('button', { name: 'Download all data' }));
 
-  const files = unzipSync(await readFile(await download.path()));
   expect(strFromU8(files['items.csv'])).toContain('Kibble');
 });

@@ -1,11 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { createBranch, createBusiness } from './support/api';
+import { pressButton } from './support/controls';
 import { signIn } from './support/signIn';
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function expectLevel(page: Page, qty: string, value: string) {
   await expect(page.getByRole('group', { name: 'In stock' })).toContainText(qty);

@@ -1,61 +1,47 @@
-import { expect, test, type Page } from '@playwright/test';
-
-import { messages as english } from '@/i18n/en/account';
-import { messages as indonesian } from '@/i18n/id/account';
+import { expect, test } from '@playwright/test';
 
 import { createBranch, createBusiness, createUniqueEmail, registerUser } from '../support/api';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen';
+import { pressButtonContaining } from '../support/controls';
+import { getMessages } from '../support/messages';
 import { signIn } from '../support/signIn';
 
-function getMessages(): typeof english {
-  return test.info().project.name.endsWith('-id') ? indonesian : english;
-}
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
-
-async function captureWhenVisible(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('signing in', async ({ page }) => {
-  const messages = getMessages();
+  const messages = getMessages().account;
   await page.goto('./');
   await captureWhenVisible(page, messages.signIn.title, 'account-sign-in');
 
   await page.getByLabel(/^E-?mail$/).fill(createUniqueEmail());
   await page.getByLabel(messages.password, { exact: true }).fill('wrong password');
-  await pressButton(page, messages.signIn.action);
+  await pressButtonContaining(page, messages.signIn.action);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'account-sign-in-error');
 
-  await pressButton(page, messages.signIn.forgotPassword);
+  await pressButtonContaining(page, messages.signIn.forgotPassword);
   await captureWhenVisible(page, messages.reset.message, 'account-forgot-password');
-  await pressButton(page, messages.reset.sendCode);
+  await pressButtonContaining(page, messages.reset.sendCode);
   await captureWhenVisible(page, messages.reset.codeTitle, 'account-reset-password');
 
   await page.reload();
-  await pressButton(page, messages.signIn.register);
+  await pressButtonContaining(page, messages.signIn.register);
   await captureWhenVisible(page, messages.register.title, 'account-register');
 });
 
 test('joining or creating a business', async ({ page }) => {
-  const messages = getMessages();
+  const messages = getMessages().account;
   await signIn(page, await registerUser());
   await captureWhenVisible(page, messages.welcome.message, 'account-welcome');
 
-  await pressButton(page, messages.welcome.join);
+  await pressButtonContaining(page, messages.welcome.join);
   await captureWhenVisible(page, messages.invite.title, 'account-invite');
 
   await page.reload();
-  await pressButton(page, messages.welcome.create);
+  await pressButtonContaining(page, messages.welcome.create);
   await captureWhenVisible(page, messages.business.title, 'account-create-business');
 });
 
 test('first sync, branch choice and deactivation', async ({ page }) => {
-  const messages = getMessages();
+  const messages = getMessages().account;
   const business = await createBusiness();
   await createBranch(business, { address: 'Jl. H.O.S. Cokroaminoto 91, Jakarta' });
 

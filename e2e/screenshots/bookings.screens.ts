@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import * as english from '../../src/i18n/en/bookings';
-import * as indonesian from '../../src/i18n/id/bookings';
 import { callApi, createBusiness, pushMutation } from '../support/api';
 import {
   createClinicBusiness,
@@ -12,18 +10,15 @@ import {
 } from '../support/bookings';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/demoTest';
+import { getMessages } from '../support/messages';
 import { signIn } from '../support/signIn';
-
-function getTexts() {
-  return test.info().project.name.endsWith('id') ? indonesian.messages : english.messages;
-}
 
 function chooseOption(page: Page, name: string) {
   return page.getByRole('radio', { name, exact: true }).click();
 }
 
 test('bookings: calendar', async ({ page, signInAs }) => {
-  const { calendar } = getTexts();
+  const { calendar } = getMessages().bookings;
   await signInAs('owner', 'bookings');
   await expect(page.getByText('Dr Sari Anjani', { exact: true })).toBeVisible();
   await captureScreen(page, 'bookings-day');
@@ -39,11 +34,11 @@ test('bookings: calendar', async ({ page, signInAs }) => {
     .getByRole('button', { name: /, Dr Sari Anjani, / })
     .last()
     .click();
-  await expect(page.getByText(getTexts().detail.length)).toBeVisible();
+  await expect(page.getByText(getMessages().bookings.detail.length)).toBeVisible();
   await captureScreen(page, 'bookings-detail');
 
   await page.goto('./rooms');
-  await expect(page.getByText(getTexts().rooms.allRooms)).toBeVisible();
+  await expect(page.getByText(getMessages().bookings.rooms.allRooms)).toBeVisible();
   await captureScreen(page, 'rooms');
 
   await page.goto('./doctor-slots');
@@ -62,12 +57,14 @@ test('bookings: calendar', async ({ page, signInAs }) => {
 
 test('bookings: groomer', async ({ page, signInAs }) => {
   await signInAs('groomer', 'bookings');
-  await expect(page.getByRole('radio', { name: getTexts().calendar.ownCalendar })).toBeVisible();
+  await expect(
+    page.getByRole('radio', { name: getMessages().bookings.calendar.ownCalendar }),
+  ).toBeVisible();
   await captureScreen(page, 'bookings-groomer');
 });
 
 test('bookings: empty business', async ({ page }) => {
-  const { calendar, rooms, form } = getTexts();
+  const { calendar, rooms, form } = getMessages().bookings;
   await signIn(page, (await createBusiness()).owner, 'bookings');
   await expect(page.getByText(calendar.empty.everyone.title)).toBeVisible();
   await captureScreen(page, 'bookings-empty');
@@ -104,7 +101,7 @@ test('bookings: conflicts', async ({ page }) => {
   await captureScreen(page, 'bookings-day-double-booked');
 
   await page.goto(`./bookings/${bookingId}`);
-  await expect(page.getByText(getTexts().detail.conflictsWith)).toBeVisible();
+  await expect(page.getByText(getMessages().bookings.detail.conflictsWith)).toBeVisible();
   await captureScreen(page, 'bookings-detail-double-booked');
 
   await page.goto(`./bookings/edit?petId=${petId}&date=${date}&time=09:00`);
@@ -113,7 +110,7 @@ test('bookings: conflicts', async ({ page }) => {
 });
 
 test('bookings: hotel stay', async ({ page }) => {
-  const { steps, rooms } = getTexts();
+  const { steps, rooms } = getMessages().bookings;
   const business = await createBusiness();
   const roomId = await createRoom(business, { type: 'Dog suite' });
   await createRoom(business, { name: 'Garden villa', capacity: 3, dailyRate: 275_000 });
@@ -140,7 +137,7 @@ test('bookings: hotel stay', async ({ page }) => {
   await captureScreen(page, 'bookings-check-out');
 
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: getTexts().checkOut.confirm }).click();
-  await expect(page.getByText(getTexts().detail.readyToBill)).toBeVisible();
+  await page.getByRole('button', { name: getMessages().bookings.checkOut.confirm }).click();
+  await expect(page.getByText(getMessages().bookings.detail.readyToBill)).toBeVisible();
   await captureScreen(page, 'bookings-detail-saved-offline');
 });

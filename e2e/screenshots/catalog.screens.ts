@@ -2,38 +2,24 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import * as en from '../../src/i18n/en/catalog';
-import * as enCommon from '../../src/i18n/en/common';
-import * as enStock from '../../src/i18n/en/stock';
-import * as id from '../../src/i18n/id/catalog';
-import * as idCommon from '../../src/i18n/id/common';
-import * as idStock from '../../src/i18n/id/stock';
 import { callApi, createBusiness, createItem, receiveStock } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
+import { getVisibleText, pressButton } from '../support/controls';
 import { expect, test } from '../support/demoTest';
+import { getMessages } from '../support/messages';
 import { signIn } from '../support/signIn';
 
 const PRODUCT = 'Clumping litter 10 L';
 const LONG_NAME =
   'Veterinary hypoallergenic hydrolysed protein dry food for small adult dogs 12 kg';
 
-function getTexts() {
-  return test.info().project.name.endsWith('-id')
-    ? { catalog: id.messages, stock: idStock.messages, common: idCommon.messages }
-    : { catalog: en.messages, stock: enStock.messages, common: enCommon.messages };
-}
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
-
 async function waitForText(page: Page, text: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await expect(getVisibleText(page, text)).toBeVisible();
 }
 
 async function openItem(page: Page, name: string) {
   await page.getByRole('searchbox').fill(name);
-  await page.getByText(name).filter({ visible: true }).first().click();
+  await getVisibleText(page, name).click();
 }
 
 async function pickItems(page: Page, buttonName: string, count: number) {
@@ -46,7 +32,7 @@ async function pickItems(page: Page, buttonName: string, count: number) {
 }
 
 test('catalog', async ({ page, signInAs }) => {
-  const { catalog, common } = getTexts();
+  const { catalog, common } = getMessages();
   await signInAs('owner', 'catalog');
   await waitForText(page, 'Chicken jerky');
   await captureScreen(page, 'catalog-products');
@@ -65,7 +51,7 @@ test('catalog', async ({ page, signInAs }) => {
 });
 
 test('catalog services', async ({ page, signInAs }) => {
-  const { common } = getTexts();
+  const { common } = getMessages();
   await signInAs('owner', 'catalog?type=service');
   await waitForText(page, 'Bath and dry');
   await captureScreen(page, 'catalog-services');
@@ -81,7 +67,7 @@ test('catalog services', async ({ page, signInAs }) => {
 
 for (const type of ['package', 'compound'] as const) {
   test(`catalog ${type}`, async ({ page, signInAs }) => {
-    const { catalog, common } = getTexts();
+    const { catalog, common } = getMessages();
     await signInAs('owner', `catalog?type=${type}`);
     await pressButton(page, /\d[.,]\d00/);
     await waitForText(page, catalog.components[type].title);
@@ -94,7 +80,7 @@ for (const type of ['package', 'compound'] as const) {
 }
 
 test('catalog form errors and offline', async ({ page, signInAs, context }) => {
-  const { common } = getTexts();
+  const { common } = getMessages();
   await signInAs('owner', 'catalog/edit');
   await pressButton(page, common.save);
   await expect(page.getByRole('alert').first()).toBeVisible();
@@ -104,7 +90,7 @@ test('catalog form errors and offline', async ({ page, signInAs, context }) => {
 });
 
 test('stock', async ({ page, signInAs }) => {
-  const { stock, common } = getTexts();
+  const { stock, common } = getMessages();
   await signInAs('owner', 'stock');
   await waitForText(page, stock.totalValue);
   await captureScreen(page, 'stock-levels');
@@ -123,7 +109,7 @@ test('stock', async ({ page, signInAs }) => {
 });
 
 test('stock delivery', async ({ page, signInAs }) => {
-  const { stock, common } = getTexts();
+  const { stock, common } = getMessages();
   await signInAs('owner', 'stock/receive');
   await waitForText(page, stock.delivery.empty);
   await captureScreen(page, 'stock-delivery-empty');
@@ -139,7 +125,7 @@ test('stock delivery', async ({ page, signInAs }) => {
 });
 
 test('stock count', async ({ page, signInAs }) => {
-  const { stock } = getTexts();
+  const { stock } = getMessages();
   await signInAs('inventory', 'stock/count');
   const fields = page.getByRole('textbox', { name: stock.count.counted });
   await fields.nth(0).fill('2');
@@ -152,7 +138,7 @@ test('stock count', async ({ page, signInAs }) => {
 
 for (const path of ['write-off', 'transfer', 'revalue']) {
   test(`stock ${path}`, async ({ page, signInAs }) => {
-    const { stock } = getTexts();
+    const { stock } = getMessages();
     await signInAs('owner', `stock/${path}`);
     const closePicker = await pickItems(page, stock.addItems, 1);
     await closePicker();
@@ -162,7 +148,7 @@ for (const path of ['write-off', 'transfer', 'revalue']) {
 }
 
 test('empty catalog and stock', async ({ page }) => {
-  const { catalog, stock } = getTexts();
+  const { catalog, stock } = getMessages();
   const { owner } = await createBusiness();
   await signIn(page, owner, 'catalog');
   await waitForText(page, catalog.types.product.emptyTitle);
@@ -174,7 +160,7 @@ test('empty catalog and stock', async ({ page }) => {
 });
 
 test('stock extremes', async ({ page, context }) => {
-  const { stock, common } = getTexts();
+  const { stock, common } = getMessages();
   const business = await createBusiness();
   const amount = 999_999_999_999;
   const itemId = await createItem(business, { name: LONG_NAME, price: amount, cost: amount });

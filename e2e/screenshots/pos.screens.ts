@@ -1,42 +1,19 @@
 import type { Page } from '@playwright/test';
 
-import * as englishCommon from '@/i18n/en/common';
-import * as englishPos from '@/i18n/en/pos';
-import * as englishTransactions from '@/i18n/en/transactions';
-import * as indonesianCommon from '@/i18n/id/common';
-import * as indonesianPos from '@/i18n/id/pos';
-import * as indonesianTransactions from '@/i18n/id/transactions';
-
 import { createBusiness, createItem } from '../support/api';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen';
+import { pressButtonContaining } from '../support/controls';
 import { expect, test } from '../support/demoTest';
+import { getMessages } from '../support/messages';
 import { getItemTile } from '../support/sell';
 import { signIn } from '../support/signIn';
 
 const SALMON = 'Salmon adult cat food 2 kg';
 
-function getMessages() {
-  const isIndonesian = test.info().project.name.endsWith('-id');
-  return {
-    common: (isIndonesian ? indonesianCommon : englishCommon).messages,
-    pos: (isIndonesian ? indonesianPos : englishPos).messages,
-    transactions: (isIndonesian ? indonesianTransactions : englishTransactions).messages,
-  };
-}
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name }).last().click();
-}
-
-async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 /** The wide layout shows the cart beside the grid. */
 async function openCart(page: Page) {
   if (!test.info().project.name.startsWith('1366'))
-    await pressButton(page, getMessages().pos.cart.view);
+    await pressButtonContaining(page, getMessages().pos.cart.view);
 }
 
 async function addBySearch(page: Page, name: string) {
@@ -63,34 +40,34 @@ test('selling', async ({ page, context, signInAs }) => {
   await page.getByRole('searchbox').clear();
 
   await openCart(page);
-  await pressButton(page, pos.customer.add);
+  await pressButtonContaining(page, pos.customer.add);
   await page.getByRole('dialog').getByRole('searchbox').fill('Dewi Lestari');
-  await pressButton(page, /Dewi Lestari/);
-  await pressButton(page, pos.line.edit.replace('{{name}}', SALMON));
+  await pressButtonContaining(page, /Dewi Lestari/);
+  await pressButtonContaining(page, pos.line.edit.replace('{{name}}', SALMON));
   await page.getByRole('textbox', { name: pos.discount.label }).fill('10000');
   await captureScreen(page, 'pos-line');
-  await pressButton(page, common.apply);
-  await pressButton(page, pos.totals.orderDiscount);
+  await pressButtonContaining(page, common.apply);
+  await pressButtonContaining(page, pos.totals.orderDiscount);
   await page.getByRole('radio', { name: pos.discount.percent }).click();
   await page.getByRole('textbox', { name: pos.discount.label }).fill('5');
   await captureScreen(page, 'pos-order-discount');
-  await pressButton(page, common.apply);
+  await pressButtonContaining(page, common.apply);
   await captureWhenVisible(page, 'Dewi Lestari', 'pos-cart');
 
-  await pressButton(page, pos.payment.title);
+  await pressButtonContaining(page, pos.payment.title);
   await captureWhenVisible(page, pos.payment.exact, 'pos-payment');
   await page.getByRole('radio', { name: common.paymentMethods.ewallet }).click();
   await page.getByRole('textbox', { name: common.amount }).fill('300000');
   await page.getByRole('textbox', { name: pos.payment.reference }).fill('QR-88213');
   await captureWhenVisible(page, pos.payment.remaining, 'pos-payment-partial');
-  await pressButton(page, pos.payment.addPayment);
+  await pressButtonContaining(page, pos.payment.addPayment);
   await page
     .getByRole('radiogroup', { name: pos.payment.quickCash })
     .getByRole('radio')
     .nth(2)
     .click();
   await captureWhenVisible(page, pos.payment.change, 'pos-payment-split');
-  await pressButton(page, pos.payment.complete);
+  await pressButtonContaining(page, pos.payment.complete);
   await captureWhenVisible(page, pos.receipt.savedHere, 'pos-receipt');
 });
 
@@ -104,8 +81,8 @@ test('billing and holding', async ({ page, signInAs }) => {
     .getByRole('button', { name: pos.bills.addToCart })
     .click();
   await captureWhenVisible(page, pos.cart.clear, 'pos-cart-charges');
-  await pressButton(page, pos.held.hold);
-  await pressButton(page, pos.held.banner_one.replace('{{count}}', '1'));
+  await pressButtonContaining(page, pos.held.hold);
+  await pressButtonContaining(page, pos.held.banner_one.replace('{{count}}', '1'));
   await captureScreen(page, 'pos-held-carts');
 });
 
@@ -134,14 +111,14 @@ test('extreme values and a flagged sale', async ({ page }) => {
   await captureScreen(page, 'pos-extreme-grid');
   await openCart(page);
   await captureWhenVisible(page, pos.cart.clear, 'pos-extreme-cart');
-  await pressButton(page, pos.payment.title);
+  await pressButtonContaining(page, pos.payment.title);
   await captureWhenVisible(page, pos.stock.confirm, 'pos-stock-confirmation');
-  await pressButton(page, pos.stock.confirm);
-  await pressButton(page, pos.payment.complete);
+  await pressButtonContaining(page, pos.stock.confirm);
+  await pressButtonContaining(page, pos.payment.complete);
   await expect(page.getByText(pos.receipt.complete)).toBeVisible();
 
   await page.goto('./transactions');
-  await pressButton(page, /KMG-/);
+  await pressButtonContaining(page, /KMG-/);
   await captureWhenVisible(page, transactions.review.action, 'pos-extreme-flagged-sale');
 });
 
@@ -149,7 +126,7 @@ test('transactions', async ({ page, signInAs }) => {
   const { common, transactions } = getMessages();
   await signInAs('owner', 'transactions');
   await captureWhenVisible(page, /KMG-/, 'pos-transactions');
-  await pressButton(page, `${common.date}: `);
+  await pressButtonContaining(page, `${common.date}: `);
   await captureScreen(page, 'pos-transactions-dates');
   await page.getByRole('radio', { name: transactions.filters.anyDate }).click();
 
@@ -158,11 +135,11 @@ test('transactions', async ({ page, signInAs }) => {
     .first()
     .click();
   await captureWhenVisible(page, common.print, 'pos-sale');
-  await pressButton(page, transactions.void.action);
+  await pressButtonContaining(page, transactions.void.action);
   await captureWhenVisible(page, transactions.void.confirm, 'pos-void');
   await page.keyboard.press('Escape');
-  await pressButton(page, transactions.refund.action);
-  await pressButton(page, common.increase.replace('{{label}}', ''));
+  await pressButtonContaining(page, transactions.refund.action);
+  await pressButtonContaining(page, common.increase.replace('{{label}}', ''));
   await captureWhenVisible(page, transactions.refund.title, 'pos-refund');
 
   await page.goto('./transactions?status=refund');

@@ -1,30 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import * as englishSettings from '@/i18n/en/settings';
-import * as englishStaff from '@/i18n/en/staff';
-import * as indonesianSettings from '@/i18n/id/settings';
-import * as indonesianStaff from '@/i18n/id/staff';
-
 import { callApi, createBusiness, createUniqueEmail } from '../support/api';
-import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/demoTest';
+import { captureWhenVisible } from '../support/captureScreen';
+import { test } from '../support/demoTest';
+import { getMessages } from '../support/messages';
 import { signIn } from '../support/signIn';
-
-function getMessages() {
-  const isIndonesian = test.info().project.name.endsWith('-id');
-  return {
-    staff: (isIndonesian ? indonesianStaff : englishStaff).messages,
-    settings: (isIndonesian ? indonesianSettings : englishSettings).messages,
-  };
-}
 
 function findText(page: Page, text: string) {
   return page.getByText(text).filter({ visible: true }).last();
-}
-
-async function captureWhenVisible(page: Page, text: string, name: string) {
-  await expect(findText(page, text)).toBeVisible();
-  await captureScreen(page, name);
 }
 
 test('staff', async ({ page, signInAs }) => {

@@ -3,6 +3,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
+import { getVisibleText } from './controls';
 import { ROOT_DIRECTORY } from './settings';
 
 // A virtualised list can grow without end.
@@ -25,6 +26,15 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await resizeViewport(page, viewport);
 
   expect.soft(await findSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
+}
+
+export async function captureWhenVisible(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  await expect(getVisibleText(page, text)).toBeVisible();
+  await captureScreen(page, name);
 }
 
 /** Returns how many pixels the longest scroll view in the foreground hides. */

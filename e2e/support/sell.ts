@@ -42,7 +42,7 @@ export async function payCart(page: Page, payments: SaleSteps['payments'] = []):
 }
 
 /** Ends on the receipt, whose "New sale" button returns to Sell. */
-export async function ringUpSale(page: Page, { items, payments }: SaleSteps): Promise<void> {
+export async function completeSale(page: Page, { items, payments }: SaleSteps): Promise<void> {
   await fillCart(page, items);
   await payCart(page, payments);
 }
