@@ -10,7 +10,7 @@ export const customer = buildRecord('customer');
 export const bruno = buildRecord('pet', { customerId: customer.id, alerts: 'Bites when nervous' });
 export const mochi = buildRecord('pet', { customerId: customer.id, name: 'Mochi' });
 export const room = buildRecord('room', { name: 'Suite 1' });
-export const spareRoom = buildRecord('room', { name: 'Suite 2', dailyRate: 200_000 });
+export const secondRoom = buildRecord('room', { name: 'Suite 2', dailyRate: 200_000 });
 /** Monday 09:00–12:00, in slots of 30 minutes. */
 export const mondaySlot = buildRecord('doctorSlot', { staffId: doctor.id });
 
@@ -61,7 +61,7 @@ export function buildBookingRecords(...bookings: Booking[]) {
     customer: [customer],
     pet: [bruno, mochi],
     item: [consultation, fullGroom],
-    room: [room, spareRoom],
+    room: [room, secondRoom],
     doctorSlot: [mondaySlot],
     booking: bookings,
   };

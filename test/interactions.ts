@@ -9,3 +9,11 @@ export async function pressControl(role: string, name: string | RegExp): Promise
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
 }
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export function pressRadio(name: string | RegExp): Promise<void> {
+  return pressControl('radio', name);
+}

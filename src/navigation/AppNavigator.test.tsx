@@ -1,5 +1,6 @@
 import { hasPermission } from '@domain/permissions';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { pressButton } from '@test/interactions';
+import { render, screen } from '@testing-library/react-native';
 
 import { Button, Screen, UiProvider, useUnsavedChangesGuard } from '@/components/ui';
 import { SessionContext } from '@/contexts/SessionContext';
@@ -61,10 +62,6 @@ function renderNavigator(role) {
       </SessionContext>
     </UiProvider>,
   );
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it("opens a role's own destination as a tab", async () => {

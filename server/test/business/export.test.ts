@@ -1,8 +1,8 @@
-import { parse } from 'csv-parse/sync';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { createProduct } from '../support/catalogFixtures';
 import { addCustomer } from '../support/customerFixtures';
+import { parseCsv } from '../support/reportFixtures';
 import { createTestBusiness, type TestBusiness } from '../support/testBusiness';
 import { appContext } from '../support/testServer';
 
@@ -12,10 +12,7 @@ async function downloadArchive({ owner }: TestBusiness) {
 }
 
 async function downloadRows(business: TestBusiness, fileName: string) {
-  return parse(strFromU8((await downloadArchive(business))[fileName]), {
-    bom: true,
-    columns: true,
-  });
+  return parseCsv(strFromU8((await downloadArchive(business))[fileName]));
 }
 
 it('has a file for every table but accounts, sync bookkeeping and photos', async () => {

@@ -3,6 +3,7 @@ import { createDrug, listMovements, receiveStock } from '../support/catalogFixtu
 import {
   buildPrescriptionPayload,
   buildTreatmentPayload,
+  createClinicWithFee,
   createFinishedVisit,
   createTestClinic,
   listFeeEntries,
@@ -12,13 +13,6 @@ import {
 } from '../support/clinicFixtures';
 import { addStaff } from '../support/testBusiness';
 import { setTime } from '../support/testServer';
-
-/** The doctor earns 20% of the consultation. */
-async function createClinicWithFee() {
-  const clinic = await createTestClinic();
-  await setDoctorFee(clinic.business, clinic.doctor, clinic.serviceId);
-  return clinic;
-}
 
 async function finishConsultation() {
   const clinic = await createClinicWithFee();

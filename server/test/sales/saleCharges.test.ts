@@ -4,10 +4,10 @@ import { Charge } from '../../src/models/Charge';
 import { createDrug, getStock, receiveStock } from '../support/catalogFixtures';
 import {
   buildPrescriptionPayload,
+  createClinicWithFee,
   createFinishedVisit,
   createTestClinic,
   listFeeEntries,
-  setDoctorFee,
   startVisit,
   type TestClinic,
 } from '../support/clinicFixtures';
@@ -15,12 +15,6 @@ import { addPet } from '../support/customerFixtures';
 import { completeSale, pushSale, refundSale, voidSale } from '../support/saleFixtures';
 import { addStaff } from '../support/testBusiness';
 import { expectSuccess } from '../support/testClient';
-
-async function createClinicWithFee() {
-  const clinic = await createTestClinic();
-  await setDoctorFee(clinic.business, clinic.doctor, clinic.serviceId);
-  return clinic;
-}
 
 async function findChargeLine(visitId: string) {
   const { id, refId, qty, price } = await Charge.findOne({ where: { visitId } });

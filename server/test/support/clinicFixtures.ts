@@ -32,6 +32,13 @@ export async function setDoctorFee(
   );
 }
 
+/** The doctor earns 20% of the consultation. */
+export async function createClinicWithFee() {
+  const clinic = await createTestClinic();
+  await setDoctorFee(clinic.business, clinic.doctor, clinic.serviceId);
+  return clinic;
+}
+
 export async function openWalkIn(clinic: TestClinic, fields: object = {}) {
   const id = randomUUID();
   await expectSuccess(

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '@test/interactions';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildAppointment,
@@ -21,11 +22,6 @@ async function renderDetail(booking, ...otherBookings) {
     isOffline: true,
   });
   return engine.database.view;
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 it.each([

@@ -9,7 +9,7 @@ import {
   doctor,
   mochi,
   room,
-  spareRoom,
+  secondRoom,
 } from '@test/bookingRecords';
 import { renderScreen } from '@test/renderScreen';
 
@@ -128,7 +128,7 @@ describe('a stay', () => {
     const stay = buildStay('2026-03-14', '2026-03-17', { status: 'in_service' });
     await renderForm({ bookingId: stay.id }, [stay]);
 
-    await chooseOption(new RegExp(spareRoom.name));
+    await chooseOption(new RegExp(secondRoom.name));
 
     expect(screen.getAllByText('Rp 500,000')).not.toHaveLength(0);
   });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { buildBookingRecords, buildStay, mochi, room, spareRoom } from '@test/bookingRecords';
+import { buildBookingRecords, buildStay, mochi, room, secondRoom } from '@test/bookingRecords';
 import { buildRecord } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 
@@ -23,7 +23,7 @@ describe('rooms', () => {
     const guest = buildStay('2026-03-14', '2026-03-18', { status: 'in_service' });
     const visit = buildRecord('visit', {
       petId: mochi.id,
-      roomId: spareRoom.id,
+      roomId: secondRoom.id,
       status: 'admitted',
     });
 

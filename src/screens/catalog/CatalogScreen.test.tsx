@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressControl } from '@test/interactions';
+import { fillField, pressButton, pressControl, pressRadio } from '@test/interactions';
 import { buildRecord } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import { kibble, kibbleStock } from '@test/stockRecords';
@@ -15,7 +15,7 @@ const records = { item: [kibble, oldToy, bath], stock: [kibbleStock] };
 it('offers to add the first product', async () => {
   const { navigation } = await renderScreen(CatalogScreen);
 
-  await pressControl('button', 'Add a product');
+  await pressButton('Add a product');
 
   expect(navigation.actions).toMatchObject([
     { payload: { name: 'ItemForm', params: { type: 'product' } } },
@@ -25,7 +25,7 @@ it('offers to add the first product', async () => {
 it('offers to import a spreadsheet into an empty catalog', async () => {
   const { navigation } = await renderScreen(CatalogScreen);
 
-  await pressControl('button', 'Import a spreadsheet');
+  await pressButton('Import a spreadsheet');
 
   expect(navigation.actions).toMatchObject([
     { payload: { name: 'Import', params: { kind: 'items' } } },
@@ -51,7 +51,7 @@ it('points to the tab that holds a match', async () => {
   await renderScreen(CatalogScreen, { records });
 
   fillField(SEARCH_LABEL, 'bath');
-  await pressControl('radio', 'Services · 1');
+  await pressRadio('Services · 1');
 
   expect(screen.getByText('Bath')).toBeOnTheScreen();
 });

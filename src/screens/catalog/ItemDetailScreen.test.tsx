@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { pressControl } from '@test/interactions';
+import { pressButton } from '@test/interactions';
 import { buildRecord } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import { createPostingRoute, kibble } from '@test/stockRecords';
@@ -32,7 +32,7 @@ it('lists the upcoming bookings of a service before it is archived', async () =>
     },
   });
 
-  await pressControl('button', 'Archive');
+  await pressButton('Archive');
 
   expect(screen.getByText('1 upcoming booking')).toBeOnTheScreen();
   expect(screen.getByText(/Bruno/)).toBeOnTheScreen();
@@ -46,7 +46,7 @@ it('restores an archived item', async () => {
     routes: { 'PATCH /items/:id': route.handle },
   });
 
-  await pressControl('button', 'Restore');
+  await pressButton('Restore');
 
   await waitFor(() => expect(route.bodies).toEqual([{ archived: false }]));
 });

@@ -1,7 +1,7 @@
 import { ConflictError } from '@domain/errors';
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressControl } from '@test/interactions';
+import { fillField, pressButton, pressControl } from '@test/interactions';
 import { buildRecord, TEST_BRANCH_ID } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import { createPostingRoute, kibble, kibbleStock } from '@test/stockRecords';
@@ -9,7 +9,7 @@ import { createPostingRoute, kibble, kibbleStock } from '@test/stockRecords';
 import { ItemFormScreen } from './ItemFormScreen';
 
 async function saveItem(name: string) {
-  await pressControl('button', 'Save');
+  await pressButton('Save');
   await screen.findByText(`${name} saved`);
 }
 
@@ -37,7 +37,7 @@ describe('a new item', () => {
   it('needs a name and a price', async () => {
     await renderScreen(ItemFormScreen);
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findAllByText('This is required.')).toHaveLength(2);
   });
@@ -59,7 +59,7 @@ describe('a new item', () => {
     fillField('Name', 'Tuna');
     fillField('Price', '1000');
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Kibble already has the SKU K-1.')).toBeOnTheScreen();
   });
@@ -79,9 +79,9 @@ describe('a compound', () => {
   it('shows the cost of its ingredients', async () => {
     await renderScreen(ItemFormScreen, options);
 
-    await pressControl('button', 'Add ingredients');
+    await pressButton('Add ingredients');
     await pressControl('checkbox', /Cetirizine/);
-    await pressControl('button', 'Done · 1 chosen');
+    await pressButton('Done · 1 chosen');
     fillField('Quantity per unit sold', '0.25');
 
     expect(screen.getByLabelText('Cost of ingredients: Rp 1,000')).toBeOnTheScreen();
@@ -92,7 +92,7 @@ describe('a compound', () => {
     fillField('Name', 'Allergy capsule');
     fillField('Price', '9000');
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Add at least one.')).toBeOnTheScreen();
   });

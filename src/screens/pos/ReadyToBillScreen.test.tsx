@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/press';
+import { pressButton } from '@test/interactions';
 import { buildRecord } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 

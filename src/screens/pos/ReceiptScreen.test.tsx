@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { printDocument, shareDocument } from '@/platform/print';
-import { pressButton, pressRadio } from '@test/press';
+import { pressButton, pressRadio } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
 import { buildSaleRecord } from '@test/sales';
 

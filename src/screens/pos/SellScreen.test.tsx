@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useIsWideLayout } from '@/theme/useIsWideLayout';
-import { pressButton, pressRadio } from '@test/press';
+import { pressButton, pressRadio } from '@test/interactions';
 import { buildRecord } from '@test/records';
 import { renderScreen, type RenderScreenOptions } from '@test/renderScreen';
 import type { TestServer } from '@test/TestServer';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { storage } from '@/platform/storage';
 import { removeByPrefix } from '@/sync/jsonStorage';
-import { fillField, pressControl } from '@test/interactions';
+import { fillField, pressButton } from '@test/interactions';
 import { buildRecord, TEST_NOW } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import { createPostingRoute, kibble, kibbleStock } from '@test/stockRecords';
@@ -27,8 +27,8 @@ it('posts only the counted items, each with its time', async () => {
   const bodies = await renderCount();
   fillField(FIELD, '0');
 
-  await pressControl('button', 'Review count');
-  await pressControl('button', 'Post count');
+  await pressButton('Review count');
+  await pressButton('Post count');
   await screen.findByText('Count posted');
 
   expect(bodies).toMatchObject([
@@ -40,7 +40,7 @@ it('shows the change in value before posting', async () => {
   await renderCount();
   fillField(FIELD, '8');
 
-  await pressControl('button', 'Review count');
+  await pressButton('Review count');
 
   expect(screen.getByLabelText('Change in stock value: −Rp 120,000')).toBeOnTheScreen();
 });
@@ -59,7 +59,7 @@ it('shows a malformed number instead of the review', async () => {
   await renderCount();
   fillField(FIELD, '8x');
 
-  await pressControl('button', 'Review count');
+  await pressButton('Review count');
 
   expect(screen.getByText('Enter a valid number.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Post count' })).not.toBeOnTheScreen();

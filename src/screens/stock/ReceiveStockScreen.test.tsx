@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pressControl } from '@test/interactions';
+import { fillField, pressButton, pressRadio } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
 import { createPostingRoute, kibble, kibbleStock } from '@test/stockRecords';
 
@@ -21,7 +21,7 @@ async function renderDelivery() {
 }
 
 async function submitDelivery() {
-  await pressControl('button', 'Receive delivery');
+  await pressButton('Receive delivery');
   await screen.findByText('Delivery received');
 }
 
@@ -35,7 +35,7 @@ it("costs a line at the item's cost by default", async () => {
 
 it('takes a line total that does not divide by the quantity', async () => {
   const { bodies } = await renderDelivery();
-  await pressControl('radio', 'Per line');
+  await pressRadio('Per line');
   fillField('Line total', '100000');
 
   await submitDelivery();
@@ -46,14 +46,14 @@ it('takes a line total that does not divide by the quantity', async () => {
 it('keeps the total when the cost basis changes', async () => {
   await renderDelivery();
 
-  await pressControl('radio', 'Per line');
+  await pressRadio('Per line');
 
   expect(screen.getByLabelText('Line total')).toHaveDisplayValue('180,000');
 });
 
 it('sends the account that paid', async () => {
   const { bodies } = await renderDelivery();
-  await pressControl('radio', 'Bank');
+  await pressRadio('Bank');
 
   await submitDelivery();
 
@@ -62,7 +62,7 @@ it('sends the account that paid', async () => {
 
 it('adds the item whose barcode a scanner types', async () => {
   await renderScreen(ReceiveStockScreen, { records });
-  await pressControl('button', 'Add items');
+  await pressButton('Add items');
 
   fillField('Search name, SKU or barcode', kibble.barcode);
   fireEvent(screen.getByRole('searchbox'), 'submitEditing', {
@@ -73,19 +73,19 @@ it('adds the item whose barcode a scanner types', async () => {
 });
 
 describe('after an attempt whose answer was lost', () => {
-  async function loseFirstAnswer() {
+  async function dropFirstResponse() {
     const { server } = await renderDelivery();
     server.routes[ROUTE] = () => {
       throw new TypeError('Network request failed');
     };
-    await pressControl('button', 'Receive delivery');
+    await pressButton('Receive delivery');
     await screen.findByText(/Can't reach the server/);
     server.routes[ROUTE] = () => ({ id: 'posted', isReplay: true });
     return server;
   }
 
   it('retries with the same id', async () => {
-    const server = await loseFirstAnswer();
+    const server = await dropFirstResponse();
 
     await submitDelivery();
 
@@ -95,10 +95,10 @@ describe('after an attempt whose answer was lost', () => {
   });
 
   it('says that later edits were not saved', async () => {
-    await loseFirstAnswer();
+    await dropFirstResponse();
     fillField('Quantity', '4');
 
-    await pressControl('button', 'Receive delivery');
+    await pressButton('Receive delivery');
 
     expect(await screen.findByText(/Your earlier attempt was saved/)).toBeOnTheScreen();
   });

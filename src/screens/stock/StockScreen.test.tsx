@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@test/interactions';
+import { pressButton, pressRadio } from '@test/interactions';
 import { buildRecord } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
 import { kibble, kibbleStock, otherBranch } from '@test/stockRecords';
@@ -38,10 +38,10 @@ it.each([
 
 it('starts a delivery in the branch that is shown', async () => {
   const { navigation } = await renderScreen(StockScreen, { records });
-  await pressControl('button', 'Branch: Kemang');
-  await pressControl('radio', 'Bintaro');
+  await pressButton('Branch: Kemang');
+  await pressRadio('Bintaro');
 
-  await pressControl('button', 'Receive');
+  await pressButton('Receive');
 
   expect(navigation.actions).toMatchObject([
     { payload: { name: 'ReceiveStock', params: { branchId: otherBranch.id } } },

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@test/interactions';
+import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
 import { kibble, kibbleStock, movement } from '@test/stockRecords';
 
@@ -39,7 +39,7 @@ describe('a movement', () => {
   it('leads to its receipt', async () => {
     const { navigation } = await renderScreen(MovementDetailScreen, options);
 
-    await pressControl('button', 'Receipt KMG-A-0001');
+    await pressButton('Receipt KMG-A-0001');
 
     expect(navigation.actions).toMatchObject([
       { payload: { name: 'SaleDetail', params: { saleId: 'sale-1' } } },

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressControl } from '@test/interactions';
+import { fillField, pressButton, pressControl } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
 import { createPostingRoute, kibble, kibbleStock, otherBranch } from '@test/stockRecords';
 
@@ -23,7 +23,7 @@ describe('a write-off', () => {
     const bodies = await renderDocument(WriteOffStockScreen, '/stock/write-offs');
     fillField('Quantity', '2');
     await pressControl('checkbox', 'Expired');
-    await pressControl('button', 'Write off stock');
+    await pressButton('Write off stock');
     return bodies;
   }
 
@@ -37,7 +37,7 @@ describe('a write-off', () => {
   it('is posted with its reason once confirmed', async () => {
     const bodies = await submitWriteOff();
 
-    await pressControl('button', 'Write off');
+    await pressButton('Write off');
     await screen.findByText('Stock written off');
 
     expect(bodies).toMatchObject([{ note: 'Expired', lines: [{ qty: 2 }] }]);
@@ -49,7 +49,7 @@ describe('a transfer', () => {
     const bodies = await renderDocument(TransferStockScreen, '/stock/transfers');
     fillField('Quantity', '4');
 
-    await pressControl('button', 'Transfer stock');
+    await pressButton('Transfer stock');
     await screen.findByText('Stock transferred');
 
     expect(bodies).toMatchObject([{ toBranchId: otherBranch.id, lines: [{ qty: 4 }] }]);

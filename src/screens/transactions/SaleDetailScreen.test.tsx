@@ -1,7 +1,7 @@
 import { ConflictError } from '@domain/errors';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@test/press';
+import { pressButton } from '@test/interactions';
 import { buildRecord } from '@test/records';
 import { renderScreen, type RenderScreenOptions } from '@test/renderScreen';
 import { buildSaleRecord, TEST_SALE_LINE_ID } from '@test/sales';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, pressRadio } from '@test/press';
+import { pressButton, pressRadio } from '@test/interactions';
 import { buildRecord } from '@test/records';
 import { renderScreen, type RenderScreenOptions } from '@test/renderScreen';
 import { buildSaleRecord } from '@test/sales';

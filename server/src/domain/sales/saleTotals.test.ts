@@ -1,6 +1,6 @@
 import { calculateSaleTotals } from './saleTotals';
 
-function calculate(lines: object[], fields: object = {}) {
+function calculateTestTotals(lines: object[], fields: object = {}) {
   return calculateSaleTotals({
     taxRate: 11,
     pricesIncludeTax: false,
@@ -12,13 +12,16 @@ function calculate(lines: object[], fields: object = {}) {
 }
 
 it('taxes what is left after the order discount', () => {
-  const totals = calculate([{ price: 200_000 }], { orderDiscount: 20_000 });
+  const totals = calculateTestTotals([{ price: 200_000 }], { orderDiscount: 20_000 });
 
   expect(totals).toMatchObject({ subtotal: 180_000, tax: 19_800, total: 199_800 });
 });
 
 it('takes tax out of an inclusive price and of its discount', () => {
-  const totals = calculate([{ price: 111_000 }], { orderDiscount: 11_100, pricesIncludeTax: true });
+  const totals = calculateTestTotals([{ price: 111_000 }], {
+    orderDiscount: 11_100,
+    pricesIncludeTax: true,
+  });
 
   expect(totals).toMatchObject({
     grossSales: 100_000,
@@ -32,7 +35,7 @@ it('takes tax out of an inclusive price and of its discount', () => {
 it('rounds tax once and allocates it to the lines', () => {
   const line = { price: 50_000 };
 
-  const totals = calculate([line, line, line], { orderDiscount: 10_000 });
+  const totals = calculateTestTotals([line, line, line], { orderDiscount: 10_000 });
 
   expect(totals).toMatchObject({
     tax: 15_400,
@@ -45,17 +48,20 @@ it('rounds tax once and allocates it to the lines', () => {
 });
 
 it('rounds a decimal quantity half away from zero, without floating-point error', () => {
-  expect(calculate([{ qty: 1.005, price: 100 }]).subtotal).toBe(101);
+  expect(calculateTestTotals([{ qty: 1.005, price: 100 }]).subtotal).toBe(101);
 });
 
 it('stores a total that rounds down as negative rounding', () => {
-  const totals = calculate([{ price: 10_000 }], { roundingIncrement: 500 });
+  const totals = calculateTestTotals([{ price: 10_000 }], { roundingIncrement: 500 });
 
   expect(totals).toMatchObject({ tax: 1_100, rounding: -100, total: 11_000 });
 });
 
 it('is exact at the amount limit', () => {
-  const totals = calculate([{ price: 1e12 }], { pricesIncludeTax: true, taxRate: 11.125 });
+  const totals = calculateTestTotals([{ price: 1e12 }], {
+    pricesIncludeTax: true,
+    taxRate: 11.125,
+  });
 
   expect(totals).toMatchObject({ tax: 100_112_485_939, netSales: 899_887_514_061, total: 1e12 });
 });
@@ -71,5 +77,5 @@ it.each([
   ['a line above the limit', [{ price: 1e12, qty: 2 }], {}, 'amount_too_large'],
   ['a total that tax takes above the limit', [{ price: 1e12 }], {}, 'amount_too_large'],
 ])('refuses %s', (_name, lines, fields, code) => {
-  expect(() => calculate(lines, fields)).toThrow(expect.objectContaining({ code }));
+  expect(() => calculateTestTotals(lines, fields)).toThrow(expect.objectContaining({ code }));
 });

@@ -6,7 +6,7 @@ import {
   calculateReceipt,
   calculateRevaluation,
   EMPTY_BALANCE,
-  valueAtAverageCost,
+  calculateValueAtAverageCost,
   type StockBalance,
 } from './costing';
 
@@ -47,9 +47,11 @@ describe('calculateRevaluation', () => {
   });
 });
 
-describe('valueAtAverageCost', () => {
+describe('calculateValueAtAverageCost', () => {
   it('uses the last inbound average when nothing is on hand', () => {
-    expect(valueAtAverageCost({ qty: 0, value: 0, lastUnitCost: 700 }, 2, 900)).toBe(1_400);
+    expect(calculateValueAtAverageCost({ qty: 0, value: 0, lastUnitCost: 700 }, 2, 900)).toBe(
+      1_400,
+    );
   });
 });
 

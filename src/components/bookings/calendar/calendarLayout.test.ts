@@ -6,7 +6,7 @@ import {
   doctor,
   mondaySlot,
   room,
-  spareRoom,
+  secondRoom,
 } from '@test/bookingRecords';
 
 import { listBookingEntries } from './calendarEntries';
@@ -67,7 +67,7 @@ describe('layOutDay', () => {
 
 describe('layOutRoomWeek', () => {
   function listBars(stay) {
-    const resources = listRoomResources([room, spareRoom], new Set());
+    const resources = listRoomResources([room, secondRoom], new Set());
     const entries = listBookingEntries([stay], '2026-03-19');
     return layOutRoomWeek(resources, entries, listDates('2026-03-16', '2026-03-22')).map((track) =>
       track.bars.map(({ from, to }) => [from, to]),
@@ -89,7 +89,7 @@ describe('layOutRoomWeek', () => {
   });
 
   it('splits a stay between the rooms that the guest had', () => {
-    const formerRooms = [{ roomId: spareRoom.id, untilDate: '2026-03-18' }];
+    const formerRooms = [{ roomId: secondRoom.id, untilDate: '2026-03-18' }];
 
     expect(listBars(buildStay('2026-03-16', '2026-03-21', { formerRooms }))).toEqual([
       [[2, 5]],
