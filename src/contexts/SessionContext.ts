@@ -1,4 +1,4 @@
-import { compareNames } from '@domain/compare';
+import { compareByName } from '@domain/compare';
 import { hasPermission, worksInBranch, type Permission } from '@domain/permissions';
 import { createContext, useContext, useMemo } from 'react';
 
@@ -40,7 +40,7 @@ export function useWorkplace(): Workplace | null {
     if (!staff || !business) return null;
     const branches = allBranches
       .filter((branch) => branch.active && worksInBranch(staff, branch.id))
-      .sort((a, b) => compareNames(a.name, b.name));
+      .sort(compareByName);
     return { staff, business, branches, can: (permission) => hasPermission(staff, permission) };
   }, [staff, business, allBranches]);
 }

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { useSession } from '@/contexts/SessionContext';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useIsWideLayout } from '@/theme';
 
 import { createLinking, type StackParamList } from './linking';
@@ -69,7 +70,7 @@ export function AppNavigator({ screens = appScreens }: AppNavigatorProps): React
         theme={navigationTheme}
         linking={linking}
         documentTitle={{
-          formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+          formatter: (options) => joinDetails([options?.title, t('common.appName')]),
         }}
         onUnhandledAction={handleUnhandledAction}
       >

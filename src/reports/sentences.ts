@@ -26,8 +26,8 @@ export function describeSales(
   wording: SentenceWording,
 ): string {
   const { t, format } = wording;
-  const hasFallen = report.totals.netSales < report.comparisonTotals.netSales;
-  const [mover] = hasFallen ? fallers : risers;
+  const hasDecreased = report.totals.netSales < report.comparisonTotals.netSales;
+  const [mover] = hasDecreased ? fallers : risers;
   const period = formatComparisonPeriod(format, report);
   if (!mover) return t('reports.sentences.unchanged', { period });
 
@@ -36,7 +36,7 @@ export function describeSales(
     amount: formatSize(mover.change, wording),
     period,
   };
-  if (hasFallen) return t('reports.sentences.salesFell', values);
+  if (hasDecreased) return t('reports.sentences.salesFell', values);
   const hasComparison = report.comparisonTotals.netSales !== 0;
   return t(hasComparison ? 'reports.sentences.salesRose' : 'reports.sentences.salesLeader', values);
 }

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/types';
+import { joinDetails } from '@/i18n/joinDetails';
 
 import type { Wording } from './definition';
 
@@ -7,7 +8,7 @@ type EntryWording = Pick<Wording, 't' | 'format'>;
 
 export function getEntryTitle({ kind, serviceName, petName }: Entry, { t }: EntryWording): string {
   if (kind === 'payout') return t('reports.fees.payout');
-  const title = [serviceName, petName].filter(Boolean).join(' · ');
+  const title = joinDetails([serviceName, petName]);
   return kind === 'reversal' ? t('reports.fees.reversalOf', { title }) : title;
 }
 

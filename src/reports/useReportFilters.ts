@@ -1,4 +1,4 @@
-import { compareNames } from '@domain/compare';
+import { compareByName } from '@domain/compare';
 import { worksInBranch } from '@domain/permissions';
 import { getPresetPeriod, type PeriodPreset } from '@domain/reports/periods';
 import { useMemo } from 'react';
@@ -17,10 +17,7 @@ export function useReportBranches(): Branch[] {
   const { staff } = useSession();
   const branches = useRecords('branch');
   return useMemo(
-    () =>
-      branches
-        .filter((branch) => worksInBranch(staff, branch.id))
-        .sort((a, b) => compareNames(a.name, b.name)),
+    () => branches.filter((branch) => worksInBranch(staff, branch.id)).sort(compareByName),
     [branches, staff],
   );
 }

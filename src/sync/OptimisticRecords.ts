@@ -24,8 +24,8 @@ export class OptimisticRecords {
 
   /** Makes `mutations` the ones on top. If the list has only grown, only the new ones run. */
   applyMutations(mutations: readonly QueuedMutation[]): void {
-    const hasOnlyGrown = this.appliedMutationIds.every((id, index) => mutations[index]?.id === id);
-    if (!hasOnlyGrown) this.undoMutations();
+    const isAppendOnly = this.appliedMutationIds.every((id, index) => mutations[index]?.id === id);
+    if (!isAppendOnly) this.undoMutations();
 
     for (const mutation of mutations.slice(this.appliedMutationIds.length)) {
       this.applyMutation(mutation);

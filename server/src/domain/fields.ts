@@ -50,7 +50,6 @@ export const nameField = shortTextField.min(1);
 export const noteField = createTextField(LIMITS.noteLength);
 export const emailField = shortTextField.toLowerCase().check(z.email());
 export const amountField = z.int().min(0).max(LIMITS.amount);
-export const signedAmountField = z.int().min(-LIMITS.amount).max(LIMITS.amount);
 export const qtyField = createDecimalField(3).positive().max(LIMITS.qty);
 export const percentField = createDecimalField(3).min(0).max(100);
 export const dateField = z.iso.date().refine(hasSupportedYear, SUPPORTED_YEAR_ISSUE);

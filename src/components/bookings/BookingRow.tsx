@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Booking } from '@/api/types';
 import { Badge, ListRow } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { serviceCategoryTones } from '@/theme';
 
 import { BOOKING_TYPE_ICONS } from './bookingIcons';
@@ -35,7 +36,7 @@ export function BookingRow({
   const date = hasDate ? format.date(getDatePart(booking.start), 'weekdayDayMonth') : '';
   const subtitle = [
     [date, period].filter(Boolean).join(', '),
-    [summary, resourceName].filter(Boolean).join(' · '),
+    joinDetails([summary, resourceName]),
   ].join('\n');
 
   return (

@@ -1,6 +1,5 @@
 import { hasArrived } from '@domain/bookings/bookingStatus';
 import { joinDateAndTime, type Period } from '@domain/bookings/wallClock';
-import { compareNames } from '@domain/compare';
 import type { RecordOf } from '@domain/records';
 
 type Booking = RecordOf<'booking'>;
@@ -14,10 +13,6 @@ export interface DateRange {
 export function compareByStart(first: Period, second: Period): number {
   if (first.start === second.start) return 0;
   return first.start < second.start ? -1 : 1;
-}
-
-export function compareByName(first: { name: string }, second: { name: string }): number {
-  return compareNames(first.name, second.name);
 }
 
 /** Returns the bookings that touch `range`, by start. A guest who overstays touches it until today. */

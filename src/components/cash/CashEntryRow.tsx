@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { CashEntry } from '@/api/types';
 import { Badge, ListRow } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useIsPending } from '@/sync/hooks';
 
 import { ENTRY_ICONS } from './entryIcons';
@@ -25,7 +26,7 @@ export function CashEntryRow({ entry }: { entry: CashEntry }): ReactElement {
       icon={entry.originalEntryId ? 'arrow-undo-outline' : ENTRY_ICONS[entry.cashClass]}
       tone={entry.amount > 0 ? 'success' : 'brand'}
       title={entry.category || t(`common.cashClasses.${entry.cashClass}`)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       value={format.amount(entry.amount, { signed: true })}
       valueTone={entry.amount > 0 ? 'success' : 'default'}
       trailing={isPending ? <Badge tone="warning" label={t('common.savedHere')} /> : null}

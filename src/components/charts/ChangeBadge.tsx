@@ -46,8 +46,8 @@ export function ChangeBadge({
     : sizeText;
   const movement = change > 0 ? 'up' : 'down';
   const direction = change === 0 ? 'flat' : movement;
-  const judgedTone = direction === favorableDirection ? 'success' : 'error';
-  const isJudged = direction !== 'flat' && favorableDirection !== 'none';
+  const directionTone = direction === favorableDirection ? 'success' : 'error';
+  const hasDirectionTone = direction !== 'flat' && favorableDirection !== 'none';
 
   return (
     <View
@@ -59,7 +59,7 @@ export function ChangeBadge({
       <Badge
         label={label}
         icon={DIRECTION_ICONS[direction]}
-        tone={isJudged ? judgedTone : 'neutral'}
+        tone={hasDirectionTone ? directionTone : 'neutral'}
       />
     </View>
   );

@@ -18,7 +18,7 @@ import { WEEKDAYS, type Weekday } from './weekdays';
 export function DoctorWeek({ doctor }: { doctor: Staff }): ReactElement {
   const { t } = useTranslation();
   const slots = useRecordsBy('doctorSlot', 'staffId', doctor.id);
-  const misplacedBookings = useUpcomingBookings('staffId', doctor.id).filter(
+  const bookingsOutsideSlots = useUpcomingBookings('staffId', doctor.id).filter(
     (booking) =>
       booking.type === 'clinic' && booking.status === 'booked' && !isInsideSlot(booking, slots),
   );
@@ -48,10 +48,10 @@ export function DoctorWeek({ doctor }: { doctor: Staff }): ReactElement {
           />
         ))}
       </Grid>
-      {misplacedBookings.length > 0 && (
+      {bookingsOutsideSlots.length > 0 && (
         <Banner tone="warning" message={t('bookings.slots.outsideHours')} />
       )}
-      <UpcomingBookings bookings={misplacedBookings} />
+      <UpcomingBookings bookings={bookingsOutsideSlots} />
       {edited && <SlotSheet {...edited} doctor={doctor} onClose={() => setEdited(null)} />}
       {copiedWeekday !== null && (
         <CopySlotsSheet

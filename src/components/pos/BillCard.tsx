@@ -17,6 +17,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useRecord, useTable } from '@/sync/hooks';
 
 interface BillCardProps {
@@ -32,13 +33,11 @@ export function BillCard({ bill, onAddToCart, onChargePress }: BillCardProps): R
   const customerName = useRecord('customer', bill.customerId)?.name ?? '';
 
   function describeCharge({ petId, businessDate, qty, price }: Charge): string {
-    return [
+    return joinDetails([
       petId && pets.get(petId)?.name,
       format.date(businessDate, 'dayMonth'),
       qty !== 1 && `${format.quantity(qty)} × ${format.amount(price)}`,
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
   }
 
   return (

@@ -6,6 +6,7 @@ import { countItems } from '@/cart/cart';
 import { Button, FittedText, Row, Stack, Text } from '@/components/ui';
 import { useCart, usePricedCart } from '@/contexts/useCart';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 
 /** The phone's summary of the cart, below the grid. */
 export function CartBar(): ReactElement {
@@ -21,7 +22,7 @@ export function CartBar(): ReactElement {
     <Row gap="md">
       <Stack flex gap="none">
         <Text variant="caption" tone="muted">
-          {captionParts.join(' · ')}
+          {joinDetails(captionParts)}
         </Text>
         {totals && (
           <FittedText variant="section" tone="brand">

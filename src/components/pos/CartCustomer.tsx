@@ -1,4 +1,4 @@
-import { compareNames } from '@domain/compare';
+import { compareByName } from '@domain/compare';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,7 @@ export function CartCustomer(): ReactElement {
   const customer = useRecord('customer', cart.customerId);
   const pets = useRecordsBy('pet', 'customerId', cart.customerId)
     .filter((pet) => !pet.deceased)
-    .sort((a, b) => compareNames(a.name, b.name));
+    .sort(compareByName);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = (): void => setIsPickerOpen(true);
 

@@ -18,6 +18,7 @@ import {
 } from '@/components/ui';
 import { useCart } from '@/contexts/useCart';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useRecord, useRecordsBy } from '@/sync/hooks';
 import { sizes, spacing } from '@/theme';
 
@@ -35,15 +36,13 @@ function useLineCaption({ line, charge, price, discount }: PricedCartLine): stri
   const priceText = charge
     ? `${format.quantity(line.qty)} × ${format.amount(price)}`
     : t('pos.line.each', { price: format.amount(price) });
-  return [
+  return joinDetails([
     pet?.name,
     charge?.kind === 'room' && format.date(charge.businessDate, 'dayMonth'),
     line.packageCreditId ? t('pos.receipt.packageCredit') : priceText,
     discount > 0 && format.amount(-discount),
     doctor && t('pos.line.byDoctor', { name: doctor.name }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function CartLineRow({ pricedLine, onEdit }: CartLineRowProps): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Badge, Card, Divider, KeyValueRow, Row, Stack, Text } from '@/components/ui';
+import { joinDetails } from '@/i18n/joinDetails';
 
 import type { Receipt } from './buildReceipt';
 import type { AmountRow } from './totalRows';
@@ -17,7 +18,7 @@ export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactElement {
           {receipt.businessName}
         </Text>
         <Text variant="caption" tone="muted" align="center">
-          {receipt.headerLines.join(' · ')}
+          {joinDetails(receipt.headerLines)}
         </Text>
       </Stack>
       {receipt.stamp && (

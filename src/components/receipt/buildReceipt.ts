@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 
 import type { Branch, Business, Sale, SaleLine } from '@/api/types';
 import type { DateFormat } from '@/i18n/dateFormat';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { NumberFormat } from '@/i18n/numberFormat';
 
 import { listTotalRows, type AmountRow } from './totalRows';
@@ -44,7 +45,7 @@ function describeLine(line: SaleLine, t: TFunction, format: Format): string {
 
 function listPaymentRows({ payments }: Sale, t: TFunction, format: Format): AmountRow[] {
   const rows = payments.map(({ method, amount, reference }) => ({
-    label: [t(`common.paymentMethods.${method}`), reference].filter(Boolean).join(' · '),
+    label: joinDetails([t(`common.paymentMethods.${method}`), reference]),
     value: format.amount(amount),
   }));
   const change = sumChange(payments);

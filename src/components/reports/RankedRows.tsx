@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import type { ReportRow } from '@/api/reports';
 import { ListCard, ListRow } from '@/components/ui';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { BreakdownDefinition, Wording } from '@/reports/definition';
 import { FIGURES, formatFigure, type FigureName, type FigureValues } from '@/reports/figures';
 import { findEnumValue, getRowLabel, hasFigure } from '@/reports/rowLabels';
@@ -69,7 +70,7 @@ export function RankedRows({
     const figureTexts = captionFigures
       .filter((captionFigure) => typeof row[captionFigure] === 'number')
       .map((captionFigure) => formatCaptionFigure(captionFigure, row[captionFigure] ?? 0));
-    return [breakdown.getDetail?.(row, wording), figureTexts.join(' · ')]
+    return [breakdown.getDetail?.(row, wording), joinDetails(figureTexts)]
       .filter(Boolean)
       .join('\n');
   }

@@ -15,11 +15,11 @@ interface RowChangeProps extends Pick<TextProps, 'variant'> {
 export function RowChange({ row, figure, variant }: RowChangeProps): ReactElement {
   const format = useFormat();
   const change = calculateChangePercent(row[figure] ?? 0, row.comparisonValue ?? 0);
-  const isJudged = change && FIGURES[figure].favorableDirection === 'up';
-  const judgedTone = (change ?? 0) > 0 ? 'success' : 'error';
+  const hasDirectionTone = change && FIGURES[figure].favorableDirection === 'up';
+  const directionTone = (change ?? 0) > 0 ? 'success' : 'error';
 
   return (
-    <Text variant={variant} tone={isJudged ? judgedTone : 'muted'}>
+    <Text variant={variant} tone={hasDirectionTone ? directionTone : 'muted'}>
       {change === null ? BLANK_VALUE : format.percent(change, { signed: true, maxDecimals: 0 })}
     </Text>
   );

@@ -1,8 +1,8 @@
+import { compareByName } from '@domain/compare';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { compareByName } from '@/components/bookings/bookingSelection';
 import { ListCard, ListRow, SectionHeader } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useRecordsBy } from '@/sync/hooks';

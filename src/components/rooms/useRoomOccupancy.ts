@@ -1,11 +1,11 @@
 import { hasArrived } from '@domain/bookings/bookingStatus';
 import { listRoomStays, listStaysOnNight } from '@domain/bookings/roomCapacity';
+import { compareByName } from '@domain/compare';
 import { getDatePart } from '@domain/dates';
 import { useMemo } from 'react';
 
 import type { Booking, Room, Visit } from '@/api/types';
 import { useTodayBookings } from '@/components/bookings/bookingHooks';
-import { compareByName } from '@/components/bookings/bookingSelection';
 import { useSession } from '@/contexts/SessionContext';
 import { useToday } from '@/contexts/useToday';
 import { useRecordsBy } from '@/sync/hooks';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { AuditEntry } from '@/api/settings';
 import { ListRow, Stack, Text, type IconName } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useRecord } from '@/sync/hooks';
 
 import { useChangeDescription } from './useChangeDescription';
@@ -25,7 +26,7 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
     <ListRow
       icon={SUBJECT_ICONS[entry.subjectType]}
       title={entry.subjectName}
-      subtitle={[actor?.name, format.dateTime(entry.createdAt)].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([actor?.name, format.dateTime(entry.createdAt)])}
     >
       <Stack gap="xs">
         {entry.changes.map((change) => {

@@ -8,6 +8,7 @@ import { PAYMENT_METHOD_ICONS } from '@/components/pos/PaymentMethodPicker';
 import { useBranchFormat } from '@/components/receipt/useBranchFormat';
 import { IconTile, Row, Stack, Text, Touchable, type IconName } from '@/components/ui';
 import { useToday } from '@/contexts/useToday';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useRecord } from '@/sync/hooks';
 import { colors, spacing } from '@/theme';
 
@@ -52,7 +53,7 @@ export function SaleRow({ sale, selected, onPress }: SaleRowProps): ReactElement
           </Text>
         </Row>
         <Text variant="caption" tone="muted">
-          {[time, methods.join(' + ')].filter(Boolean).join(' · ')}
+          {joinDetails([time, methods.join(' + ')])}
         </Text>
         <Row wrap gap="xs" justify="space-between">
           <Text variant="caption" tone="muted">

@@ -7,7 +7,6 @@ import { DateField } from './DateField';
 import type { DateTimeFieldProps } from './DateTimeFieldProps';
 import { DecimalField, type DecimalFieldProps } from './DecimalField';
 import { Field, type FieldProps } from './Field';
-import { MultiSelectField, type MultiSelectFieldProps } from './MultiSelectField';
 import type { NumberFieldProps } from './NumberInput';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { SwitchField, type SwitchFieldProps } from './SwitchField';
@@ -79,15 +78,6 @@ export function FormSelectField<Values extends FieldValues, Output>({
   return (
     <SelectField<string> {...props} {...valueProps} onClear={clearable ? clearValue : undefined} />
   );
-}
-
-export function FormMultiSelectField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<MultiSelectFieldProps<string>, Values, Output>): ReactElement {
-  const { valueProps } = useBinding({ control, name });
-  return <MultiSelectField<string> {...props} {...valueProps} />;
 }
 
 export function FormChipField<Values extends FieldValues, Output>({

@@ -76,7 +76,6 @@ export const messages = {
   form: {
     editTitle: 'Change booking',
     type: 'Type of booking',
-    pet: 'Pet',
     service: 'Service',
     extraService: 'Extra service (optional)',
     addService: 'Add a service',

@@ -11,7 +11,6 @@ export const messages = {
   branch: 'Branch',
   cancel: 'Cancel',
   choose: 'Choose',
-  clear: 'Clear',
   clearField: 'Clear {{label}}',
   clearFilters: 'Clear filters',
   clearSearch: 'Clear search',
@@ -32,7 +31,6 @@ export const messages = {
   loading: 'Loading',
   name: 'Name',
   needsConnection: 'This needs a connection.',
-  next: 'Next',
   none: 'None',
   noOptions: 'Nothing to choose from yet',
   note: 'Note',
@@ -53,9 +51,7 @@ export const messages = {
   showMore: 'Show more',
   status: 'Status',
   today: 'Today',
-  tomorrow: 'Tomorrow',
   total: 'Total',
-  yesterday: 'Yesterday',
   noMatch: {
     query: 'Nothing matches “{{query}}”',
     filters: 'Nothing matches these filters',
@@ -138,15 +134,6 @@ export const messages = {
   },
   petSexes: { male: 'Male', female: 'Female', unknown: 'Unknown' },
   // Indexed like Date.getDay().
-  weekdays: {
-    0: 'Sunday',
-    1: 'Monday',
-    2: 'Tuesday',
-    3: 'Wednesday',
-    4: 'Thursday',
-    5: 'Friday',
-    6: 'Saturday',
-  },
   shortWeekdays: { 0: 'Sun', 1: 'Mon', 2: 'Tue', 3: 'Wed', 4: 'Thu', 5: 'Fri', 6: 'Sat' },
 };
 

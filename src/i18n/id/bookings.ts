@@ -79,7 +79,6 @@ export const messages: typeof en.messages = {
   form: {
     editTitle: 'Ubah reservasi',
     type: 'Jenis reservasi',
-    pet: 'Hewan',
     service: 'Layanan',
     extraService: 'Layanan tambahan (opsional)',
     addService: 'Tambah layanan',

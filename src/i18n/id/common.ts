@@ -13,7 +13,6 @@ export const messages: typeof en.messages = {
   branch: 'Cabang',
   cancel: 'Batal',
   choose: 'Pilih',
-  clear: 'Kosongkan',
   clearField: 'Kosongkan {{label}}',
   clearFilters: 'Hapus filter',
   clearSearch: 'Hapus pencarian',
@@ -34,7 +33,6 @@ export const messages: typeof en.messages = {
   loading: 'Memuat',
   name: 'Nama',
   needsConnection: 'Tindakan ini memerlukan koneksi.',
-  next: 'Berikutnya',
   none: 'Tidak ada',
   noOptions: 'Belum ada pilihan',
   note: 'Catatan',
@@ -55,9 +53,7 @@ export const messages: typeof en.messages = {
   showMore: 'Tampilkan lainnya',
   status: 'Status',
   today: 'Hari ini',
-  tomorrow: 'Besok',
   total: 'Total',
-  yesterday: 'Kemarin',
   noMatch: {
     query: 'Tidak ada hasil untuk “{{query}}”',
     filters: 'Tidak ada hasil untuk filter ini',
@@ -144,7 +140,6 @@ export const messages: typeof en.messages = {
     no_show: 'Tidak datang',
   },
   petSexes: { male: 'Jantan', female: 'Betina', unknown: 'Tidak diketahui' },
-  weekdays: { 0: 'Minggu', 1: 'Senin', 2: 'Selasa', 3: 'Rabu', 4: 'Kamis', 5: 'Jumat', 6: 'Sabtu' },
   shortWeekdays: { 0: 'Min', 1: 'Sen', 2: 'Sel', 3: 'Rab', 4: 'Kam', 5: 'Jum', 6: 'Sab' },
 };
 

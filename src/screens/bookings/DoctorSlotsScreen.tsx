@@ -1,9 +1,9 @@
+import { compareByName } from '@domain/compare';
 import { isPractisingDoctor, worksInBranch } from '@domain/permissions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Staff } from '@/api/types';
-import { compareByName } from '@/components/bookings/bookingSelection';
 import { DoctorWeek } from '@/components/doctorSlots/DoctorWeek';
 import { Banner, ChipRow, EmptyState, Screen } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';

@@ -18,6 +18,7 @@ import {
   Text,
   VirtualList,
 } from '@/components/ui';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { ScreenProps } from '@/navigation/types';
 import { formatFigure, isFigureName } from '@/reports/figures';
 import { formatPeriod } from '@/reports/periodLabels';
@@ -72,7 +73,7 @@ export function ReportRecordsScreen({ route }: ScreenProps<'ReportRecords'>): Re
   function renderRecord(record: Schemas['ReportRecord']): ReactElement {
     const { label, detail, qty, amount } = record;
     const kindLabel = getRecordKindLabel(record, t);
-    const description = [label && kindLabel, detail].filter(Boolean).join(' · ');
+    const description = joinDetails([label && kindLabel, detail]);
     const origin = `${format.date(record.businessDate)} · ${getBranchName(record.branchId)}`;
     return (
       <ListRow

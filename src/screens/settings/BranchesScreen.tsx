@@ -1,4 +1,4 @@
-import { compareNames } from '@domain/compare';
+import { compareByName } from '@domain/compare';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +10,7 @@ import { useRecords } from '@/sync/hooks';
 export function BranchesScreen(): ReactElement {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<{ branch?: Branch } | null>(null);
-  const branches = [...useRecords('branch')].sort((first, second) =>
-    compareNames(first.name, second.name),
-  );
+  const branches = [...useRecords('branch')].sort(compareByName);
 
   return (
     <Screen

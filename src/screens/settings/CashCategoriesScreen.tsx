@@ -1,5 +1,5 @@
 import { getEntryType } from '@domain/cash/cashEntries';
-import { compareNames } from '@domain/compare';
+import { compareByName } from '@domain/compare';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,9 +21,7 @@ function getSectionName(category: CashCategory): (typeof SECTIONS)[number]['name
 export function CashCategoriesScreen(): ReactElement {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<{ category?: CashCategory } | null>(null);
-  const categories = [...useRecords('cashCategory')].sort((first, second) =>
-    compareNames(first.name, second.name),
-  );
+  const categories = [...useRecords('cashCategory')].sort(compareByName);
   const sections = SECTIONS.map((section) => ({
     ...section,
     rows: categories.filter((category) => getSectionName(category) === section.name),

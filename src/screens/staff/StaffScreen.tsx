@@ -1,4 +1,4 @@
-import { compareNames } from '@domain/compare';
+import { compareByName } from '@domain/compare';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +16,7 @@ export function StaffScreen(): ReactElement {
   const [isInviting, setIsInviting] = useState(false);
   const invitesQuery = useInvites();
   const invites = invitesQuery.data ?? [];
-  const members = [...useRecords('staff')].sort((first, second) =>
-    compareNames(first.name, second.name),
-  );
+  const members = [...useRecords('staff')].sort(compareByName);
 
   const startInvite = (): void => setIsInviting(true);
   const openMember = (staffId: string): void => navigation.navigate('StaffMember', { staffId });

@@ -62,7 +62,6 @@ export const FEE_BREAKDOWNS = ['doctor', 'service', 'branch'] as const;
 export type FeeBreakdown = (typeof FEE_BREAKDOWNS)[number];
 
 export const CHARGE_STATES = ['paid', 'awaiting', 'reversed'] as const;
-export type ChargeState = (typeof CHARGE_STATES)[number];
 
 export const STOCK_BREAKDOWNS = ['item', 'category', 'branch', 'negative', 'low', 'dead'] as const;
 export type StockBreakdown = (typeof STOCK_BREAKDOWNS)[number];

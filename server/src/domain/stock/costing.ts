@@ -66,7 +66,7 @@ export function calculateRevaluation(balance: StockBalance, value: number): Stoc
 }
 
 /** Values `qty` units that have no cost of their own, such as those that a count finds. */
-export function valueAtAverageCost(
+export function calculateValueAtAverageCost(
   balance: StockBalance,
   qty: number,
   defaultUnitCost: number,

@@ -42,7 +42,6 @@ export const recordPageQuery = scopeQuery.extend({
   offset: offsetField,
   limit: limitField.default(DEFAULT_RECORD_LIMIT),
 });
-export type RecordPageQuery = z.infer<typeof recordPageQuery>;
 
 /** Without `key`, the records of the whole report. */
 export const recordsQuery = recordPageQuery.extend({

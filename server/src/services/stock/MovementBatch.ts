@@ -9,7 +9,7 @@ import {
   calculateIssue,
   calculateReceipt,
   calculateRevaluation,
-  valueAtAverageCost,
+  calculateValueAtAverageCost,
 } from '../../domain/stock/costing';
 import type { WriteContext } from '../context';
 import { getBranch } from '../scope';
@@ -110,7 +110,7 @@ export class MovementBatch {
   adjust(entry: MovementEntry, difference: number): void {
     if (difference > 0) {
       const current = this.getBalance(entry.itemId);
-      const cost = valueAtAverageCost(current, difference, current.defaultUnitCost);
+      const cost = calculateValueAtAverageCost(current, difference, current.defaultUnitCost);
       this.receive(entry, difference, cost);
     } else {
       this.issue(entry, -difference);

@@ -9,7 +9,7 @@ import type { CalendarResource } from './calendarResources';
 const GUTTER_WIDTH = sizes.touchTarget;
 const MIN_COLUMN_WIDTH = 92;
 // When columns overflow, this share of the next one shows that there is more to the side.
-const PEEK_FRACTION = 0.25;
+const PARTIAL_COLUMN_FRACTION = 0.25;
 // Keeps the last hour clear of the floating Today button.
 const BOTTOM_PADDING = 72;
 
@@ -25,7 +25,7 @@ interface ColumnBoardProps {
 function getContentWidth(viewportWidth: number, columnCount: number): number {
   const fittingCount = Math.max(1, Math.floor(viewportWidth / MIN_COLUMN_WIDTH));
   if (columnCount <= fittingCount) return viewportWidth;
-  return (viewportWidth / (fittingCount + PEEK_FRACTION)) * columnCount;
+  return (viewportWidth / (fittingCount + PARTIAL_COLUMN_FRACTION)) * columnCount;
 }
 
 /** Columns under a row of names, scrolling in both directions. `children` span all columns. */

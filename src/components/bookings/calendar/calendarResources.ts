@@ -1,9 +1,8 @@
 import { canTakeBookings } from '@domain/bookings/bookingRules';
 import { GROOMING_HOURS, type WorkingHours } from '@domain/bookings/freeTimes';
+import { compareByName } from '@domain/compare';
 import type { BookingType } from '@domain/enums';
 import type { RecordOf } from '@domain/records';
-
-import { compareByName } from '../bookingSelection';
 
 type Staff = RecordOf<'staff'>;
 type AppointmentType = Exclude<BookingType, 'hotel'>;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, SelectField } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 
 import { useScheduleView } from '../useScheduleView';
 import { listBookableServices } from './draftDefaults';
@@ -44,8 +45,8 @@ export function ServiceField({
   }
 
   const options = services.map(({ id, name, price, durationMin }) => {
-    const duration = !isStay && durationMin && t('bookings.minutes', { count: durationMin });
-    const description = [duration, format.money(price)].filter(Boolean).join(' · ');
+    const duration = !isStay && durationMin ? t('bookings.minutes', { count: durationMin }) : null;
+    const description = joinDetails([duration, format.money(price)]);
     return { value: id, label: name, description };
   });
 

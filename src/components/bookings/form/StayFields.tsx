@@ -2,6 +2,7 @@ import { findBookingConflict } from '@domain/bookings/bookingConflicts';
 import { MAX_STAY_NIGHTS } from '@domain/bookings/bookingRules';
 import { hasArrived } from '@domain/bookings/bookingStatus';
 import { countNights } from '@domain/bookings/roomCapacity';
+import { compareByName } from '@domain/compare';
 import { addDaysToDate, countDaysBetween } from '@domain/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,6 @@ import {
 import { useToday } from '@/contexts/useToday';
 import { readSchedule } from '@/sync/localSchedule';
 
-import { compareByName } from '../bookingSelection';
 import { useScheduleView } from '../useScheduleView';
 import { DateFieldPair } from './DateFieldPair';
 import type { BookingForm } from './useBookingForm';

@@ -1,3 +1,4 @@
+import { compareByName } from '@domain/compare';
 import { addDaysToDate, getWeekday } from '@domain/dates';
 import { BOOKING_TYPES, type BookingType } from '@domain/enums';
 import { dateField, timeOfDayField } from '@domain/fields';
@@ -6,7 +7,6 @@ import type { RecordOf } from '@domain/records';
 import type { BookingsParamList } from '@/navigation/features/bookings';
 import type { RecordView } from '@/sync/reducers/reducer';
 
-import { compareByName } from '../bookingSelection';
 import { getWorkingHours, listBookableStaff } from '../calendar/calendarResources';
 import type { BookingDraft } from './bookingDraft';
 

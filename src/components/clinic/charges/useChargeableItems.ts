@@ -1,4 +1,4 @@
-import { compareNames } from '@domain/compare';
+import { compareByName } from '@domain/compare';
 import type { ChargeKind } from '@domain/enums';
 import { getStockId } from '@domain/ids';
 import { useMemo } from 'react';
@@ -39,7 +39,7 @@ export function useChargeableItems(
 
     return items
       .filter((item) => !item.archived && kinds.some((kind) => kind === item.type))
-      .sort((a, b) => getRank(a) - getRank(b) || compareNames(a.name, b.name))
+      .sort((a, b) => getRank(a) - getRank(b) || compareByName(a, b))
       .map((item) => {
         const stockQty = item.type === 'service' ? null : getDispensableQty(item, getStockQty);
         const description = joinDetails([

@@ -84,20 +84,20 @@ export function listVisitContents(parts: MedicalRecordParts): VisitContent[] {
  */
 export function buildTimeline(parts: MedicalRecordParts): TimelineEntry[] {
   const visitIds = new Set<string | null>(parts.visits.map((visit) => visit.id));
-  const standsAlone = (row: { visitId: string | null }): boolean => !visitIds.has(row.visitId);
+  const hasNoLoadedVisit = (row: { visitId: string | null }): boolean => !visitIds.has(row.visitId);
   const getKey = ({ id, createdAt }: DatedRow): DatedRow => ({ id, createdAt });
 
   const entries: TimelineEntry[] = [];
   for (const content of listVisitContents(parts)) {
     entries.push({ ...getKey(content.visit), type: 'visit', content });
   }
-  for (const note of parts.notes.filter(standsAlone)) {
+  for (const note of parts.notes.filter(hasNoLoadedVisit)) {
     entries.push({ ...getKey(note), type: 'note', note });
   }
-  for (const attachment of parts.attachments.filter(standsAlone)) {
+  for (const attachment of parts.attachments.filter(hasNoLoadedVisit)) {
     entries.push({ ...getKey(attachment), type: 'photo', attachment });
   }
-  for (const prescription of parts.prescriptions.filter(standsAlone)) {
+  for (const prescription of parts.prescriptions.filter(hasNoLoadedVisit)) {
     entries.push({ ...getKey(prescription), type: 'prescription', prescription });
   }
   return mergeRows(entries).reverse();

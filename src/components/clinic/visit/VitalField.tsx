@@ -6,7 +6,7 @@ import { NumberInput } from '@/components/ui/NumberInput';
 import { parseDecimal, useFormat } from '@/i18n';
 import { fonts, typography } from '@/theme';
 
-import { findNotableChange } from './vitalChanges';
+import { findSignificantChange } from './vitalChanges';
 
 const MAX_DECIMALS = { weightKg: 3, tempC: 2, heartRate: 0, respRate: 0 };
 const VALUE_STYLE = { fontFamily: fonts.bold, fontSize: typography.section.fontSize };
@@ -43,8 +43,11 @@ export function VitalField({
   }
 
   const previous = previousValue === null ? undefined : format.quantity(previousValue);
-  const change = previousValue && value && findNotableChange(sign, previousValue, value);
-  const limits = { min: format.quantity(Number(rule.minValue)), max: format.quantity(Number(rule.maxValue)) };
+  const change = previousValue && value && findSignificantChange(sign, previousValue, value);
+  const limits = {
+    min: format.quantity(Number(rule.minValue)),
+    max: format.quantity(Number(rule.maxValue)),
+  };
   const isErrorShown = refusal !== null && (refusal.isShown || isErrorForced);
 
   return (

@@ -22,7 +22,7 @@ export function findPreviousValue(
   return values.pop() ?? null;
 }
 
-export function findNotableChange(
+export function findSignificantChange(
   sign: VitalSign,
   previousValue: number,
   value: number,

@@ -1,5 +1,5 @@
 import { sumAmounts } from '@domain/money';
-import { valueAtAverageCost } from '@domain/stock/costing';
+import { calculateValueAtAverageCost } from '@domain/stock/costing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,7 +37,7 @@ export function CountReviewSheet({
     const qty = getDifference(entry);
     if (!item || qty === 0) return [];
     const balance = { ...readLevel(stockTable, branchId, item.id), lastUnitCost: null };
-    return [{ item, qty, value: valueAtAverageCost(balance, qty, item.cost ?? 0) }];
+    return [{ item, qty, value: calculateValueAtAverageCost(balance, qty, item.cost ?? 0) }];
   });
   const totalValue = sumAmounts(differences.map((difference) => difference.value));
 

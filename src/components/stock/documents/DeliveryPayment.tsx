@@ -1,13 +1,14 @@
-import { CASH_ACCOUNTS } from '@domain/enums';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useAccountOptions } from '@/components/cash/useAccountOptions';
 import { FormChipField, FormSelectField } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
+import { useOpenShifts } from '@/contexts/useOpenShifts';
 import { useFormat } from '@/i18n';
 import { joinDetails } from '@/i18n/joinDetails';
-import { useRecordsBy, useTable } from '@/sync/hooks';
+import { useTable } from '@/sync/hooks';
 
 import type { DeliveryForm } from './deliveryFormModel';
 
@@ -26,14 +27,12 @@ export function DeliveryPayment({ form, branchId }: DeliveryPaymentProps): React
 
   const accountOptions = [
     { value: 'none', label: t('stock.delivery.unpaid') },
-    ...CASH_ACCOUNTS.map((value) => ({ value, label: t(`common.accounts.${value}`) })),
+    ...useAccountOptions(),
   ];
-  const shiftOptions = useRecordsBy('shift', 'branchId', branchId)
-    .filter((shift) => shift.closedAt === null)
-    .map((shift) => ({
-      value: shift.id,
-      label: joinDetails([staffTable.get(shift.staffId)?.name, dateTime(shift.openedAt)]),
-    }));
+  const shiftOptions = useOpenShifts(branchId).map((shift) => ({
+    value: shift.id,
+    label: joinDetails([staffTable.get(shift.staffId)?.name, dateTime(shift.openedAt)]),
+  }));
 
   return (
     <>

@@ -16,6 +16,7 @@ import {
   Stack,
   Text,
 } from '@/components/ui';
+import { joinDetails } from '@/i18n/joinDetails';
 import { spacing, tones } from '@/theme';
 
 export function DoctorCard({ row, query }: { row: ReportRow; query: ReportQuery }): ReactElement {
@@ -45,7 +46,7 @@ export function DoctorCard({ row, query }: { row: ReportRow; query: ReportQuery 
       <Stack gap="xs" style={{ flexGrow: 1 }}>
         <ListRow
           title={name}
-          subtitle={[services, branches].filter(Boolean).join(' · ')}
+          subtitle={joinDetails([services, branches])}
           leading={<Avatar name={name} tone="clinic" />}
           value={format.amount(row.accruedFees ?? 0)}
           valueCaption={t('reports.fees.earned')}

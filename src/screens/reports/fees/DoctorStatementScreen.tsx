@@ -24,6 +24,7 @@ import {
 } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { renderDoctorStatement } from '@/documents/doctorStatement';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { ScreenProps } from '@/navigation/types';
 import { printDocument, shareDocument } from '@/platform/print';
 import { formatPeriod } from '@/reports/periodLabels';
@@ -102,7 +103,7 @@ export function DoctorStatementScreen({ route }: ScreenProps<'DoctorStatement'>)
     return (
       <ListRow
         title={getEntryTitle(entry, wording)}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         value={format.amount(entry.amount)}
         valueTone={entry.amount < 0 ? 'error' : 'default'}
         valueCaption={getEntryState(entry, wording)}

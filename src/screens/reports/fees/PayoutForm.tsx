@@ -1,12 +1,12 @@
 import { payoutInput } from '@domain/cash/cashInputs';
-import { CASH_ACCOUNTS } from '@domain/enums';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as createId } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 
 import { useRecordPayout, type DoctorPayables } from '@/api/reports';
+import { useAccountOptions } from '@/components/cash/useAccountOptions';
 import {
   Avatar,
   Button,
@@ -24,8 +24,9 @@ import {
   useZodForm,
 } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
+import { useOpenShifts } from '@/contexts/useOpenShifts';
 import { useFormat } from '@/i18n';
-import { useRecordsBy, useTable } from '@/sync/hooks';
+import { useTable } from '@/sync/hooks';
 
 interface PayoutFormProps {
   doctorId: string;
@@ -48,7 +49,7 @@ export function PayoutForm({
   const staffTable = useTable('staff');
   const payout = useRecordPayout();
   // One id for every attempt, so that a retry after a lost answer cannot pay twice.
-  const [id] = useState(() => createId());
+  const [id] = useState(() => createUuid());
 
   const getOwed = (branchId: string) => payables.byBranch[branchId] ?? 0;
   const getSuggestedAmount = (branchId: string) =>
@@ -67,7 +68,8 @@ export function PayoutForm({
     control,
     name: ['branchId', 'account', 'amount'],
   });
-  const openShifts = useRecordsBy('shift', 'branchId', branchId).filter((shift) => !shift.closedAt);
+  const openShifts = useOpenShifts(branchId);
+  const accountOptions = useAccountOptions();
 
   function selectBranch(selectedId: string): void {
     setValue('branchId', selectedId);
@@ -134,7 +136,7 @@ export function PayoutForm({
         control={control}
         name="account"
         label={t('reports.payout.account')}
-        options={CASH_ACCOUNTS.map((value) => ({ value, label: t(`common.accounts.${value}`) }))}
+        options={accountOptions}
       />
       {account === 'cash' && openShifts.length > 0 && (
         <FormSelectField

@@ -7,6 +7,7 @@ import type { Schemas } from '@/api/types';
 import { useRecordLink } from '@/components/reports/useRecordLink';
 import { useWording } from '@/components/reports/useWording';
 import { Banner, EmptyState, ListRow, QueryView, Screen, VirtualList } from '@/components/ui';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { ScreenProps } from '@/navigation/types';
 import type { Wording } from '@/reports/definition';
 import { formatPeriod } from '@/reports/periodLabels';
@@ -60,7 +61,7 @@ export function CheckFailuresScreen({ route }: ScreenProps<'CheckFailures'>): Re
     return (
       <ListRow
         title={title}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         value={actual === null ? undefined : format.amount(actual)}
         valueCaption={
           expected === null

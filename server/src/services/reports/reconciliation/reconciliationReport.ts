@@ -77,7 +77,7 @@ async function runChecks(context: ReportContext, names: CheckName[]): Promise<Ch
   });
 }
 
-function maySeeCheck(actor: Actor, name: CheckName): boolean {
+function canViewCheck(actor: Actor, name: CheckName): boolean {
   const permission = CHECK_PERMISSIONS[name];
   return !permission || hasPermission(actor, permission);
 }
@@ -98,7 +98,7 @@ export async function getReconciliation(
   const names = report ? REPORT_CHECKS[report] : CHECK_NAMES;
   const checks = await runChecks(
     context,
-    names.filter((name) => maySeeCheck(actor, name)),
+    names.filter((name) => canViewCheck(actor, name)),
   );
   const receiptCount = hasPermission(actor, 'viewSalesReports')
     ? await countRows(context, `SELECT FROM sales WHERE ${filterScope('sales')}`)
