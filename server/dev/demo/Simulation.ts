@@ -4,7 +4,7 @@ import { fromWallClockTime, toBusinessDate } from '../../src/domain/dates';
 import type { MutationType, PayloadOf } from '../../src/domain/mutations';
 import type { Device } from '../../src/models/Device';
 import type { Actor, WriteContext } from '../../src/services/context';
-import { applyMutation } from '../../src/services/sync/applyMutation';
+import { executeMutation } from '../../src/services/sync/applyMutation';
 import { Random } from './Random';
 
 export const TIME_ZONE = 'Asia/Jakarta';
@@ -53,13 +53,14 @@ export class Simulation {
     user: DemoUser,
     type: Type,
     payload: PayloadOf<Type>,
+    { offlineCreated } = { offlineCreated: false },
   ): Promise<void> {
     const envelope = {
       id: this.random.nextId(),
       createdAt: this.time.toISOString(),
-      offlineCreated: false,
+      offlineCreated,
     };
-    return applyMutation(this.getContext(user), user.device, { ...envelope, type, payload });
+    return executeMutation(this.getContext(user), user.device, { ...envelope, type, payload });
   }
 
   /** An event after the present never runs, which leaves today's work in progress. */

@@ -1,5 +1,6 @@
 import { addDaysToDate } from '../../src/domain/dates';
-import { BREEDS, FIRST_NAMES, LAST_NAMES, PET_ALERTS, PET_NAMES } from './data/people';
+import { BREEDS, FIRST_NAMES, LAST_NAMES, PET_ALERTS } from './data/people';
+import { PET_NAMES } from './data/petNames';
 import type { DemoPet } from './demoTypes';
 import type { DemoUser, Simulation } from './Simulation';
 
@@ -25,7 +26,9 @@ export async function createCustomer(
   });
 
   const pets: DemoPet[] = [];
-  const petIndexes = index % 4 === 0 ? [index, index + 1] : [index + 1];
+  // Every fourth customer has a second pet.
+  const firstPetIndex = index + Math.ceil(index / 4);
+  const petIndexes = index % 4 === 0 ? [firstPetIndex, firstPetIndex + 1] : [firstPetIndex];
   for (const petIndex of petIndexes) {
     const pet = { id: random.nextId(), customerId, ...getCyclic(BREEDS, petIndex) };
     await simulation.pushMutation(cashier, 'pet.create', {

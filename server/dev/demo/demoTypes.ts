@@ -6,6 +6,7 @@ export interface DemoItem {
   id: string;
   type: ItemType;
   name: string;
+  category?: string;
   price: number;
   cost: number;
   serviceCategory?: ServiceCategory;
@@ -30,6 +31,8 @@ export interface DemoBranch {
   groomer: DemoUser;
   rooms: Room[];
   pets: DemoPet[];
+  /** By item id: the stock at the last count or delivery, less the counter sales since. */
+  shelfQtys: Map<string, number>;
   shiftId: string | null;
   /** The sum of its shifts' over and short amounts. */
   drawerDifference: number;

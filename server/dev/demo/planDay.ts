@@ -6,7 +6,7 @@ import type { Demo, DemoBranch } from './demoTypes';
 import { bookClinic, bookGrooming, bookStay, GROOMING_SERVICES } from './simulateBookings';
 import { closeShift, depositTakings, openShift, payDoctors, payMonthlyCosts } from './simulateCash';
 import { admitPet, openWalkIn, scheduleOutpatientCare } from './simulateClinic';
-import { sellProducts, sellService } from './simulateSales';
+import { sellProducts, sellItem } from './simulateSales';
 import { auditStock, reorderStock } from './simulateStock';
 import { toInstant } from './Simulation';
 
@@ -61,14 +61,12 @@ function planWalkIns(demo: Demo, branch: DemoBranch, date: string): void {
   };
 
   scheduleMany(saleCount * 0.68, () => sellProducts(demo, branch));
-  scheduleMany(saleCount * 0.01, () => sellService(demo, branch, 'Five baths'));
+  scheduleMany(saleCount * 0.01, () => sellItem(demo, branch, 'Five baths'));
   if (countDaysBetween(date, simulation.today) <= BOOKING_HISTORY_DAYS) return;
 
-  scheduleMany(saleCount * 0.15, () =>
-    sellService(demo, branch, random.pickOne(GROOMING_SERVICES)),
-  );
+  scheduleMany(saleCount * 0.15, () => sellItem(demo, branch, random.pickOne(GROOMING_SERVICES)));
   scheduleMany(saleCount * 0.1, () =>
-    sellService(demo, branch, random.pickWeighted(OUTPATIENT_CASES).service),
+    sellItem(demo, branch, random.pickWeighted(OUTPATIENT_CASES).service),
   );
   scheduleMany(saleCount * 0.003, () =>
     admitPet(demo, branch, random.pickOne(branch.pets), random.nextInteger(1, 3)),
@@ -100,13 +98,16 @@ async function bookAppointments(demo: Demo, branch: DemoBranch, date: string): P
 async function bookStays(demo: Demo, branch: DemoBranch, date: string): Promise<void> {
   const { random, today } = demo.simulation;
   const daysBeforeToday = countDaysBetween(date, today);
-  const probability = Math.abs(daysBeforeToday) <= STAY_PERIOD_DAYS ? 0.9 : branch.salesShare * 0.4;
+  const isAroundToday = Math.abs(daysBeforeToday) < STAY_PERIOD_DAYS;
+  const probability = isAroundToday ? 1 : branch.salesShare * 0.4;
 
   for (const [index, room] of branch.rooms.entries()) {
     const isPeriodStart = (daysBeforeToday - index) % STAY_PERIOD_DAYS === 0;
     if (room.type === 'Ward' || !isPeriodStart || !random.nextBoolean(probability)) continue;
     const pet = random.pickOne(branch.pets.filter(({ species }) => species === room.type));
-    await bookStay(demo, branch, { room, pet, date, nightCount: random.nextInteger(2, 4) });
+    // The first room's guest arrives today, and the one who came two days ago leaves.
+    const nightCount = daysBeforeToday === 2 ? 2 : random.nextInteger(2, 4);
+    await bookStay(demo, branch, { room, pet, date, nightCount });
   }
 }
 

@@ -19,7 +19,9 @@ import { planDay } from './planDay';
 import { setUpDemo } from './setUpDemo';
 import { addOpeningBalances } from './simulateCash';
 import { admitPet, examinePet, openWalkIn, scheduleOutpatientCare } from './simulateClinic';
+import { scheduleExceptions } from './simulateExceptions';
 import { TAX_SETTINGS } from './simulateSales';
+import { refreshShelf } from './simulateStock';
 import { Simulation, TIME_ZONE, toInstant } from './Simulation';
 
 const HISTORY_MONTHS = 14;
@@ -79,7 +81,9 @@ async function simulateHistory(context: WriteContext): Promise<void> {
 
   for (const branch of demo.branches) {
     await addOpeningBalances(demo, branch);
+    await refreshShelf(demo, branch);
     scheduleCurrentPatients(demo, branch);
+    if (branch === demo.branches[0]) scheduleExceptions(demo, branch);
   }
   listDates(firstDate, today).forEach((date, index) => {
     simulation.scheduleAt(toInstant(date, '00:00'), async () => {

@@ -65,6 +65,7 @@ async function setUpBranch(
     doctors: [],
     rooms: [],
     pets: [],
+    shelfQtys: new Map(),
     shiftId: null,
     drawerDifference: 0,
     saleCount: 0,

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes, differenceInDays } from 'date-fns';
 
 import { getBookingVisitId } from '../../src/domain/clinic/visitOpening';
 import { addDaysToDate, toWallClockTime } from '../../src/domain/dates';
@@ -57,7 +57,7 @@ function setStatus(
   return simulation.pushMutation(user, 'booking.setStatus', { id, status });
 }
 
-/** Checks the pet in and calls `onArrival`, except for the few bookings that fall through. */
+/** Checks the pet in and calls `onArrival`, except for the few older bookings that fall through. */
 function scheduleArrival(
   demo: Demo,
   branch: DemoBranch,
@@ -66,7 +66,8 @@ function scheduleArrival(
   onArrival: () => void,
 ): void {
   const { simulation } = demo;
-  if (simulation.random.nextBoolean(0.07)) {
+  const isRecent = differenceInDays(simulation.endTime, start) < 4;
+  if (!isRecent && simulation.random.nextBoolean(0.07)) {
     const status = simulation.random.pickOne(['cancelled', 'no_show'] as const);
     simulation.scheduleAt(addMinutes(start, 20), () =>
       setStatus(demo, branch.cashier, bookingId, status),

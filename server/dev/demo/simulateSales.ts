@@ -98,12 +98,24 @@ function scheduleReversal({ simulation, owner }: Demo, branch: DemoBranch, saleI
   });
 }
 
+/** Returns false unless the line leaves a unit on the shelf, so that stock never turns negative. */
+function takeFromShelf({ shelfQtys }: DemoBranch, { itemId, qty }: SaleLine): boolean {
+  const remainingQty = (shelfQtys.get(itemId) ?? 0) - qty;
+  if (remainingQty < 1) return false;
+  shelfQtys.set(itemId, remainingQty);
+  return true;
+}
+
 export async function sellProducts(demo: Demo, branch: DemoBranch): Promise<void> {
   const { random } = demo.simulation;
   const products = new Set(
     Array.from({ length: random.nextInteger(1, 4) }, () => random.pickWeighted(demo.items)),
   );
-  const lines = [...products].map((product) => buildLine(random, product));
+  const lines = [...products]
+    .map((product) => buildLine(random, product))
+    .filter((line) => takeFromShelf(branch, line));
+  if (lines.length === 0) return;
+
   const saleId = await completeSale(
     demo,
     branch,
@@ -113,8 +125,8 @@ export async function sellProducts(demo: Demo, branch: DemoBranch): Promise<void
   if (random.nextBoolean(0.015)) scheduleReversal(demo, branch, saleId);
 }
 
-/** Sells a service or package at the counter, without a booking. */
-export async function sellService(demo: Demo, branch: DemoBranch, name: string): Promise<void> {
+/** Sells one of an item at the counter, without a booking. */
+export async function sellItem(demo: Demo, branch: DemoBranch, name: string): Promise<void> {
   const { random } = demo.simulation;
   const { type, id, price, serviceCategory } = getItem(demo.items, name);
   const doctorId =

@@ -3,11 +3,18 @@ import { StockLevel } from '../../src/models/StockLevel';
 import { countStock } from '../../src/services/stock/stockCounts';
 import { postDelivery, postTransfer, postWriteOff } from '../../src/services/stock/stockDocuments';
 import { SUPPLIERS } from './data/catalog';
-import { getItem, getTargetQty } from './demoCatalog';
+import { getTargetQty } from './demoCatalog';
 import type { Demo, DemoBranch, DemoItem } from './demoTypes';
 
 /** These stop being reordered some weeks before today, so that they run low. */
-const LOW_STOCK_ITEMS = ['Clumping litter 10 L', 'Flea spot-on, cat', 'Salmon oil 150 ml'];
+const LOW_STOCK_ITEMS = [
+  'Clumping litter 10 L',
+  'Flea spot-on, cat',
+  'Salmon oil 150 ml',
+  'Puppy kibble 3 kg',
+  'Dental sticks, 7 pack',
+  'Oatmeal shampoo 250 ml',
+];
 
 async function listLevels(
   { simulation, inventory, items }: Demo,
@@ -24,15 +31,17 @@ async function listLevels(
   );
 }
 
+export async function refreshShelf(demo: Demo, branch: DemoBranch): Promise<void> {
+  for (const { item, qty } of await listLevels(demo, branch)) branch.shelfQtys.set(item.id, qty);
+}
+
 export async function reorderStock(demo: Demo, branch: DemoBranch): Promise<void> {
   const { simulation } = demo;
   const { random } = simulation;
-  const isRecent = countDaysBetween(simulation.getDate(), simulation.today) < 30;
+  const isRecent = countDaysBetween(simulation.getDate(), simulation.today) < 45;
   const lines = (await listLevels(demo, branch))
-    .filter(
-      ({ item, qty }) =>
-        qty < getTargetQty(item) * (isRecent && LOW_STOCK_ITEMS.includes(item.name) ? 0.15 : 0.7),
-    )
+    .filter(({ item }) => !(isRecent && LOW_STOCK_ITEMS.includes(item.name)))
+    .filter(({ item, qty }) => qty < getTargetQty(item) * 0.7)
     .map(({ item, qty }) => {
       const orderedQty = Math.ceil(getTargetQty(item) - qty);
       const unitCost = Math.round((item.cost * random.nextInteger(97, 104)) / 100);
@@ -47,6 +56,7 @@ export async function reorderStock(demo: Demo, branch: DemoBranch): Promise<void
     lines,
     payment: { account: 'bank' },
   });
+  await refreshShelf(demo, branch);
 }
 
 /** A monthly count that finds one unit missing, an expired item, and a transfer to another branch. */
@@ -66,7 +76,13 @@ export async function auditStock(demo: Demo, branch: DemoBranch): Promise<void> 
     id: random.nextId(),
     branchId,
     note: 'Past its expiry date',
-    lines: [{ itemId: getItem(demo.items, 'Tuna pouch 85 g').id, qty: 3 }],
+    lines: [
+      {
+        itemId: random.pickOne(levels.filter((level) => level.item.category?.endsWith('food'))).item
+          .id,
+        qty: 1,
+      },
+    ],
   });
 
   const toBranchId = random.pickOne(demo.branches.filter(({ id }) => id !== branchId)).id;
@@ -76,4 +92,5 @@ export async function auditStock(demo: Demo, branch: DemoBranch): Promise<void> 
     toBranchId,
     lines: [{ itemId: random.pickOne(levels).item.id, qty: 2 }],
   });
+  await refreshShelf(demo, branch);
 }

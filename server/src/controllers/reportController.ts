@@ -7,6 +7,7 @@ import type {
   ExportParams,
   ScopeQuery,
 } from '../schemas/reports/commonReportSchemas';
+import { limitReports } from '../services/concurrency';
 import { encodeZip } from '../services/export/zip';
 import { listExportEntries } from '../services/reports/export/reportExport';
 import { runReport, type ReportContext } from '../services/reports/reportContext';
@@ -16,7 +17,9 @@ export function createReportController<Query extends ScopeQuery, Result>(
   readReport: (context: ReportContext, query: Query) => Promise<Result>,
 ): (request: ControllerRequest<{ query: Query }>) => Promise<Result> {
   return ({ context, query }) =>
-    runReport(context, query, (reportContext) => readReport(reportContext, query));
+    limitReports(context.actor.businessId, () =>
+      runReport(context, query, (reportContext) => readReport(reportContext, query)),
+    );
 }
 
 export function exportReport({

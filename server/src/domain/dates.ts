@@ -1,5 +1,6 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -8,15 +9,17 @@ import { parseISO } from 'date-fns/parseISO';
 // Both sort correctly as strings.
 
 const DATE_PATTERN = 'yyyy-MM-dd';
-const WALL_CLOCK_PATTERN = "yyyy-MM-dd'T'HH:mm";
+export const WALL_CLOCK_LENGTH = 'yyyy-MM-ddTHH:mm'.length;
 
 /** Returns the calendar date in `timeZone` at `instant`. */
 export function toBusinessDate(instant: Date, timeZone: string): string {
-  return lightFormat(new TZDate(instant, timeZone), DATE_PATTERN);
+  return getDatePart(toWallClockTime(instant, timeZone));
 }
 
 export function toWallClockTime(instant: Date, timeZone: string): string {
-  return lightFormat(new TZDate(instant, timeZone), WALL_CLOCK_PATTERN);
+  // One time zone lookup; formatting a TZDate takes four.
+  const shiftedInstant = addMinutes(instant, tzOffset(timeZone, instant));
+  return shiftedInstant.toISOString().slice(0, WALL_CLOCK_LENGTH);
 }
 
 /** Returns the instant at which clocks in `timeZone` show `wallClockTime`. */

@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Response } from 'express';
 
 import { ApiError } from '../domain/errors';
+import { yieldToWrites } from '../services/concurrency';
 
 /** A client that stops reading would otherwise hold a database connection for ever. */
 const IDLE_TIMEOUT_MS = 60_000;
@@ -10,6 +11,13 @@ const IDLE_TIMEOUT_MS = 60_000;
 const MAX_CONCURRENT_DOWNLOADS = 8;
 
 let downloadCount = 0;
+
+async function* paceChunks<Chunk>(chunks: AsyncIterable<Chunk>): AsyncGenerator<Chunk> {
+  for await (const chunk of chunks) {
+    yield chunk;
+    await yieldToWrites();
+  }
+}
 
 /**
  * Streams `chunks` at the client's pace, with the media type of `fileName`. It stops reading them
@@ -29,7 +37,7 @@ export async function sendDownload(
   response.setTimeout(IDLE_TIMEOUT_MS, () => response.destroy());
   downloadCount += 1;
   try {
-    await pipeline(chunks, response);
+    await pipeline(paceChunks(chunks), response);
   } catch (error) {
     const hasClientLeft = (error as NodeJS.ErrnoException).code === 'ERR_STREAM_PREMATURE_CLOSE';
     if (!hasClientLeft) throw error;

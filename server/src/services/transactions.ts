@@ -1,6 +1,7 @@
 import { Transaction } from 'sequelize';
 
 import { Business } from '../models/Business';
+import { limitWrites } from './concurrency';
 import type { ActorContext, ReadContext, WriteContext } from './context';
 import { saveChanges } from './sync/changeLog';
 
@@ -24,7 +25,7 @@ export function runWriteTransaction<Result>(
   context: ActorContext,
   write: (context: WriteContext) => Promise<Result>,
 ): Promise<Result> {
-  return context.database.transaction(async (transaction) => {
+  async function writeUnderLock(transaction: Transaction): Promise<Result> {
     // Lock first: versions must follow commit order, and stock costing and booking checks must
     // not interleave.
     const business = await Business.findByPk(context.actor.businessId, {
@@ -42,5 +43,7 @@ export function runWriteTransaction<Result>(
     const result = await write(writeContext);
     await saveChanges(writeContext);
     return result;
-  });
+  }
+
+  return limitWrites(context.actor.businessId, () => context.database.transaction(writeUnderLock));
 }

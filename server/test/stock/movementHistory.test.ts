@@ -20,7 +20,11 @@ describe('GET /stock-movements', () => {
 
   it('continues at nextCursor', async () => {
     const { business, itemId } = await createStockedBusiness();
-    const lines = Array.from({ length: 50 }, () => ({ itemId, qty: 0.1 }));
+    const lines = Array.from({ length: 50 }, () => ({
+      itemType: 'product' as const,
+      itemId,
+      qty: 0.1,
+    }));
     await runAs(business.owner, (context) =>
       issueItems(context, { branchId: business.branchId, reason: 'sale' }, lines),
     );

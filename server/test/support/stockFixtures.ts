@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { Item } from '../../src/models/Item';
 import { issueItems } from '../../src/services/stock/stockLedger';
 import { createProduct } from './catalogFixtures';
 import { createTestBusiness, runAs, type TestBusiness } from './testBusiness';
@@ -12,11 +13,17 @@ export async function createStockedBusiness() {
 }
 
 /** Posts the movements of a sale, without the sale. */
-export function issueStock(business: TestBusiness, itemId: string, qty: number, soldAt?: string) {
+export async function issueStock(
+  business: TestBusiness,
+  itemId: string,
+  qty: number,
+  soldAt?: string,
+) {
+  const item = await Item.findByPk(itemId, { rejectOnEmpty: true });
   const occurredAt = soldAt ? new Date(soldAt) : undefined;
   return runAs(business.owner, (context) =>
     issueItems(context, { branchId: business.branchId, reason: 'sale', occurredAt }, [
-      { itemId, qty },
+      { itemType: item.type, itemId, qty },
     ]),
   );
 }

@@ -1,3 +1,5 @@
+import { WALL_CLOCK_LENGTH } from '../dates';
+
 // Arithmetic on wall-clock times. None of it involves a time zone, so a change of the clocks
 // moves no booking.
 
@@ -10,7 +12,6 @@ export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 const TIME_OF_DAY_LENGTH = 'HH:mm'.length;
-const WALL_CLOCK_LENGTH = 'yyyy-MM-ddTHH:mm'.length;
 const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Returns the `HH:mm` of a wall-clock time. */

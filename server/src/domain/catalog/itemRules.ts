@@ -1,4 +1,4 @@
-import type { Department, ItemType, ServiceCategory } from '../enums';
+import type { Department, ItemType, LineType, ServiceCategory } from '../enums';
 import type { Permission } from '../permissions';
 
 export const DEFAULT_DURATION_MIN = 30;
@@ -17,7 +17,7 @@ const SERVICE_DEPARTMENTS: Record<ServiceCategory, Department> = {
 };
 
 /** A compound has no stock of its own: selling it consumes its ingredients. */
-export function isStockedType(type: ItemType): boolean {
+export function isStockedType(type: LineType): boolean {
   return type === 'product' || type === 'drug';
 }
 

@@ -29,7 +29,7 @@ export async function writeOffCharge(
   // A medicine leaves the stock when it is sold, which this one never will be.
   if (charge.kind === 'drug' || charge.kind === 'compound') {
     await issueItems(context, { branchId: charge.branchId, reason: 'write_off', note: reason }, [
-      { itemId: charge.refId, qty: charge.qty, chargeId },
+      { itemType: charge.kind, itemId: charge.refId, qty: charge.qty, chargeId },
     ]);
   }
 }

@@ -1,7 +1,6 @@
 import type { SaleInput } from '../../domain/mutations/saleMutations';
 import { buildSale } from '../../domain/sales/buildSale';
 import { resolveLines } from '../../domain/sales/resolveLines';
-import { resolveShiftId } from '../cash/shiftService';
 import { getBranch } from '../scope';
 import type { MutationContext } from '../sync/mutationHandler';
 import { payCharges } from './saleCharges';
@@ -19,8 +18,7 @@ export async function completeSale(context: MutationContext, input: SaleInput): 
 
   const lines = resolveLines(input, await loadSaleSources(context, input));
   const findings = await checkSale(context, input, lines, references);
-  const { customerId, petId } = references;
-  const shiftId = await resolveShiftId(context, input.branchId, input.shiftId);
+  const { customerId, petId, shiftId } = references;
   const sale = buildSale({ ...input, customerId, petId, shiftId }, lines, {
     cashierId: context.actor.staffId,
     timeZone,

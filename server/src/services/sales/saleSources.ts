@@ -12,9 +12,10 @@ import type { ReadContext } from '../context';
 export interface SaleReferences {
   isStored: boolean;
   isNumberTaken: boolean;
-  /** Null when the business has no such customer or pet. */
+  /** Null when the business has no such customer or pet, or the branch no such shift. */
   customerId: string | null;
   petId: string | null;
+  shiftId: string | null;
 }
 
 export function findSaleReferences(context: ReadContext, sale: SaleInput): Promise<SaleReferences> {
@@ -26,13 +27,16 @@ export function findSaleReferences(context: ReadContext, sale: SaleInput): Promi
          AS "isNumberTaken",
        (SELECT id FROM customers WHERE business_id = $businessId AND id = $customerId)
          AS "customerId",
-       (SELECT id FROM pets WHERE business_id = $businessId AND id = $petId) AS "petId"`,
+       (SELECT id FROM pets WHERE business_id = $businessId AND id = $petId) AS "petId",
+       (SELECT id FROM shifts WHERE branch_id = $branchId AND id = $shiftId) AS "shiftId"`,
     {
       businessId: context.business.id,
       id: sale.id,
       number: sale.number,
       customerId: sale.customerId ?? null,
       petId: sale.petId ?? null,
+      branchId: sale.branchId,
+      shiftId: sale.shiftId ?? null,
     },
   );
 }

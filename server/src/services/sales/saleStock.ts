@@ -20,7 +20,12 @@ export async function issueSaleStock(
       saleId: sale.id,
       occurredAt: new Date(sale.createdAt),
     },
-    issuedLines.map(({ id, input }) => ({ itemId: input.itemId, qty: input.qty, saleLineId: id })),
+    issuedLines.map(({ id, input }) => ({
+      itemType: input.itemType,
+      itemId: input.itemId,
+      qty: input.qty,
+      saleLineId: id,
+    })),
   );
   const costsByLineId = new Map(issuedLines.map((line, index) => [line.id, costs[index] ?? 0]));
   return { costsByLineId, hasNegativeStock };

@@ -1,4 +1,6 @@
 import { selectRows } from '../../database/queries';
+import { isStockedType } from '../../domain/catalog/itemRules';
+import type { LineType } from '../../domain/enums';
 import { groupBy } from '../../domain/groupBy';
 import { prorateAmount, sumAmounts, sumQuantities } from '../../domain/money';
 import { scaleQty, subtractQty } from '../../domain/stock/costing';
@@ -7,6 +9,7 @@ import type { ReadContext, WriteContext } from '../context';
 import { MovementBatch, type MovementSource } from './MovementBatch';
 
 export interface IssueLine {
+  itemType: LineType;
   itemId: string;
   qty: number;
   saleLineId?: string;
@@ -30,19 +33,30 @@ interface Consumption {
 }
 
 /** Lists the stock that one unit of each item consumes: itself, its ingredients or nothing. */
-function selectConsumptions(context: ReadContext, itemIds: string[]): Promise<Consumption[]> {
-  return selectRows(
+async function listConsumptions(
+  context: ReadContext,
+  lines: readonly IssueLine[],
+): Promise<Consumption[]> {
+  const listItemIds = (matches: (type: LineType) => boolean): string[] => [
+    ...new Set(lines.filter((line) => matches(line.itemType)).map((line) => line.itemId)),
+  ];
+  const ownStock = listItemIds(isStockedType).map((itemId) => ({
+    soldItemId: itemId,
+    itemId,
+    qtyPerUnit: 1,
+  }));
+  const compoundIds = listItemIds((type) => type === 'compound');
+  if (compoundIds.length === 0) return ownStock;
+
+  const ingredients = await selectRows<Consumption>(
     context,
-    `SELECT items.id AS "soldItemId", COALESCE(components.item_id, items.id) AS "itemId",
-            COALESCE(components.qty, 1) AS "qtyPerUnit"
-     FROM items
-     LEFT JOIN item_components components
-       ON components.parent_id = items.id AND items.type = 'compound'
-     WHERE items.id = ANY($itemIds::uuid[]) AND items.business_id = $businessId
-       AND (items.type IN ('product', 'drug') OR components.item_id IS NOT NULL)
-     ORDER BY components.item_id`,
-    { itemIds, businessId: context.business.id },
+    `SELECT parent_id AS "soldItemId", item_id AS "itemId", qty AS "qtyPerUnit"
+     FROM item_components
+     WHERE parent_id = ANY($compoundIds::uuid[]) AND business_id = $businessId
+     ORDER BY item_id`,
+    { compoundIds, businessId: context.business.id },
   );
+  return [...ownStock, ...ingredients];
 }
 
 /** Takes the stock that `lines` consume, and returns the cost of each line. */
@@ -51,10 +65,7 @@ export async function issueItems(
   source: MovementSource & { reason: 'sale' | 'write_off' },
   lines: readonly IssueLine[],
 ): Promise<{ costs: number[]; hasNegativeStock: boolean }> {
-  const consumptions = await selectConsumptions(
-    context,
-    lines.map((line) => line.itemId),
-  );
+  const consumptions = await listConsumptions(context, lines);
   const consumptionsByItem = groupBy(consumptions, (consumption) => consumption.soldItemId);
   const batch = await MovementBatch.open(context, source, consumptions);
 

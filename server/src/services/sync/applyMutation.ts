@@ -38,15 +38,12 @@ function runHandler<Type extends MutationType>(
   return handlers[type](context, payload);
 }
 
-/** Applies `mutation` once; a replay changes nothing. A rejection throws an ApiError. */
-export async function applyMutation(
+/** Checks and applies `mutation`, without recording its id. A rejection throws an ApiError. */
+export async function executeMutation(
   context: WriteContext,
   device: Device,
   mutation: MutationEnvelope,
 ): Promise<void> {
-  const isFirstDelivery = await claimOperation(context, mutation.id, mutation.type);
-  if (!isFirstDelivery) return;
-
   const type = parseMutationType(mutation.type);
   assertPermission(context.actor, mutationDefinitions[type].permission);
   const payload = parsePayload(type, mutation.payload);
@@ -60,4 +57,14 @@ export async function applyMutation(
     offlineCreated: mutation.offlineCreated,
   };
   await runHandler(mutationContext, type, payload);
+}
+
+/** Executes `mutation` once; a replay changes nothing. */
+export async function applyMutation(
+  context: WriteContext,
+  device: Device,
+  mutation: MutationEnvelope,
+): Promise<void> {
+  const isFirstDelivery = await claimOperation(context, mutation.id, mutation.type);
+  if (isFirstDelivery) await executeMutation(context, device, mutation);
 }

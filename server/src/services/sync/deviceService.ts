@@ -1,5 +1,8 @@
 import { randomInt } from 'node:crypto';
 
+import { subSeconds } from 'date-fns';
+
+import { executeStatement } from '../../database/queries';
 import { ApiError } from '../../domain/errors';
 import { Device } from '../../models/Device';
 import type { ActorContext, ReadContext, WriteContext } from '../context';
@@ -8,6 +11,8 @@ import { findOwnedRow } from '../scope';
 // Without I and O, which read as digits on a receipt.
 const PREFIX_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 const PREFIX_LENGTH = 4;
+/** A device polls several times a second, and each update would be a commit. */
+const SYNC_TIME_PRECISION_SECONDS = 10;
 
 function generatePrefix(): string {
   return Array.from(
@@ -49,8 +54,17 @@ export async function getDevice(context: ReadContext, deviceId: string): Promise
 
 /** Records that the device has no unsent mutation, so reports need not name it as behind. */
 export async function markDeviceSynced(context: ActorContext, deviceId: string): Promise<void> {
-  await Device.update(
-    { lastSyncedAt: context.clock.now() },
-    { where: { id: deviceId, businessId: context.actor.businessId } },
+  const now = context.clock.now();
+  await executeStatement(
+    context,
+    `UPDATE devices SET last_synced_at = $now
+     WHERE id = $deviceId AND business_id = $businessId
+       AND (last_synced_at IS NULL OR last_synced_at NOT BETWEEN $recentTime AND $now)`,
+    {
+      now,
+      deviceId,
+      businessId: context.actor.businessId,
+      recentTime: subSeconds(now, SYNC_TIME_PRECISION_SECONDS),
+    },
   );
 }

@@ -2,6 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import type { PullQuery, PullResponse } from '../../schemas/syncSchemas';
 import { reauthenticate } from '../account/authentication';
+import { limitLongPolls } from '../concurrency';
 import type { StaffContext } from '../context';
 import { runReadTransaction } from '../transactions';
 import { decodeCursor } from './cursor';
@@ -13,15 +14,19 @@ export async function pollChanges(
   context: StaffContext,
   { since, timeoutSeconds = 0, deviceId, isQueueEmpty }: PullQuery,
 ): Promise<PullResponse> {
+  function readPage(staffContext: StaffContext): Promise<PullResponse> {
+    const read = (): Promise<PullResponse> =>
+      runReadTransaction(staffContext, (readContext) => pullChanges(readContext, since));
+    return timeoutSeconds > 0 ? limitLongPolls(context.actor.businessId, read) : read();
+  }
+
   const wakeController = new AbortController();
   // Subscribe before reading, or a commit between the two would be missed.
   const unsubscribe = context.changeListener.subscribe(context.actor.businessId, () =>
     wakeController.abort(),
   );
   try {
-    const page = await runReadTransaction(context, (readContext) =>
-      pullChanges(readContext, since),
-    );
+    const page = await readPage(context);
     if (!since || page.requiresReset) return page;
 
     // A device that is still loading a new copy has yet to replay its recent mutations.
@@ -36,10 +41,7 @@ export async function pollChanges(
       return page;
     }
     // This user's own access may have changed since the request was authorized.
-    const currentContext = await reauthenticate(context);
-    return await runReadTransaction(currentContext, (readContext) =>
-      pullChanges(readContext, since),
-    );
+    return await readPage(await reauthenticate(context));
   } finally {
     unsubscribe();
   }

@@ -1,0 +1,46 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { KeyedLimiter } from './KeyedLimiter';
+
+// What one server instance runs at once. Requests over a limit wait here, without holding one of
+// the pool's connections, so that they delay neither sales nor other businesses.
+
+/** One write holds the business's lock, and the next waits for it in PostgreSQL. */
+const writeLimiter = new KeyedLimiter(2);
+/** A commit wakes every device of the business. One that waits gets more changes in its answer. */
+const longPollLimiter = new KeyedLimiter(1);
+const businessReportLimiter = new KeyedLimiter(2);
+const instanceReportLimiter = new KeyedLimiter(6);
+
+const WRITE_CHECK_INTERVAL_MS = 5;
+const MAX_WRITE_WAIT_MS = 100;
+
+export function limitWrites<Result>(
+  businessId: string,
+  write: () => Promise<Result>,
+): Promise<Result> {
+  return writeLimiter.run(businessId, write);
+}
+
+export function limitLongPolls<Result>(
+  businessId: string,
+  pull: () => Promise<Result>,
+): Promise<Result> {
+  return longPollLimiter.run(businessId, pull);
+}
+
+export function limitReports<Result>(
+  businessId: string,
+  read: () => Promise<Result>,
+): Promise<Result> {
+  return businessReportLimiter.run(businessId, () => instanceReportLimiter.run('all', read));
+}
+
+/**
+ * Waits, for at most `MAX_WRITE_WAIT_MS`, until no write is running. Call it between steps that
+ * occupy the event loop: each step would delay each query of a write that holds its business's lock.
+ */
+export async function yieldToWrites(): Promise<void> {
+  const deadline = performance.now() + MAX_WRITE_WAIT_MS;
+  while (!writeLimiter.isIdle && performance.now() < deadline) await delay(WRITE_CHECK_INTERVAL_MS);
+}
