@@ -86,3 +86,26 @@ it.each(['customerId', 'shiftId'])("lists no sale for another business's %s", as
 
   expect(body.sales).toEqual([]);
 });
+
+it.each([
+  ['sale.complete', ['mutation', 'payload', 'id'], 'saleId'],
+  ['shift.open', ['mutation', 'payload', 'id'], 'shiftId'],
+  ['cashEntry.create', ['mutation', 'payload', 'id'], 'cashEntryId'],
+  ['customer.create', ['mutation', 'payload', 'id'], 'customerId'],
+  ['pet.create', ['mutation', 'payload', 'id'], 'petId'],
+  ['booking.create', ['mutation', 'payload', 'id'], 'bookingId'],
+  ['visit.open', ['mutation', 'payload', 'id'], 'visitId'],
+  ['charge.add', ['mutation', 'payload', 'id'], 'chargeId'],
+  ['POST /items product', ['body', 'id'], 'productId'],
+  ['POST /rooms', ['body', 'id'], 'roomId'],
+])("%s cannot give a new record the id of another business's", async (operation, path, idName) => {
+  const request = replaceField(
+    await buildRequest(operation, scenario),
+    path,
+    otherScenario[idName],
+  );
+
+  const response = await sendRequest(operation, scenario.owner, request);
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'duplicate_value' } });
+});

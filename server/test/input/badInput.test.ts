@@ -33,6 +33,14 @@ async function prepareRequest(operation: string) {
   return { request, snapshot: await takeSnapshot(scenario.business.id) };
 }
 
+it('detects a write by comparing snapshots', async () => {
+  const { request, snapshot } = await prepareRequest('customer.update');
+
+  await sendRequest('customer.update', scenario.owner, request);
+
+  expect(await takeSnapshot(scenario.business.id)).not.toEqual(snapshot);
+});
+
 it.each(OPERATIONS)(
   '%s accepts a corrupt field or refuses it without a write',
   async (operation) => {
