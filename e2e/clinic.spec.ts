@@ -5,11 +5,21 @@ import { expect, test } from '@playwright/test';
 import { addDaysToDate, toBusinessDate } from '@domain/dates';
 
 import { callApi } from './support/api';
-import { chooseOption, createClinic, finishVisit, openStep, openWalkIn, pressAndConfirm } from './support/clinic';
+import {
+  chooseOption,
+  createClinic,
+  earnConsultationFee,
+  finishVisit,
+  openStep,
+  openWalkIn,
+  pressAndConfirm,
+} from './support/clinic';
 import { ROOT_DIRECTORY } from './support/settings';
 import { signIn } from './support/signIn';
 
-test('acceptance check 7: two inpatient days reach the POS as two room charges', async ({ page }) => {
+test('acceptance check 7: two inpatient days reach the POS as two room charges', async ({
+  page,
+}) => {
   const { owner } = await createClinic();
   const admissionDate = addDaysToDate(toBusinessDate(new Date(), 'Asia/Jakarta'), -2);
   await signIn(page, owner, 'clinic');
@@ -28,7 +38,10 @@ test('acceptance check 7: two inpatient days reach the POS as two room charges',
   await expect(bill.getByRole('group', { name: /Subtotal: Rp\s300,000/ })).toBeVisible();
 });
 
-test("acceptance check 8: a finished visit shows in the pet's medical record", async ({ page, browser }) => {
+test("acceptance check 8: a finished visit shows in the pet's medical record", async ({
+  page,
+  browser,
+}) => {
   const { owner, doctor, petId } = await createClinic();
   await signIn(page, doctor, 'clinic');
   await openWalkIn(page, 'Consultation');
@@ -50,17 +63,11 @@ test("acceptance check 8: a finished visit shows in the pet's medical record", a
   await expect(ownerPage.getByText('12.4 kg')).toBeVisible();
 });
 
-test('acceptance check 11: a 20% fee on a 200,000 consultation is reported as 40,000', async ({ page, browser }) => {
-  const { owner, doctor } = await createClinic();
-  await signIn(page, owner, 'doctor-fees');
-  await page.getByRole('button', { name: /Consultation/ }).click();
-  await page.getByLabel('Fee', { exact: true }).fill('20');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  const doctorPage = await browser.newPage();
-  await signIn(doctorPage, doctor, 'clinic');
-  await openWalkIn(doctorPage, 'Consultation');
-  await finishVisit(doctorPage);
+test('acceptance check 11: a 20% fee on a 200,000 consultation is reported as 40,000', async ({
+  page,
+  browser,
+}) => {
+  await earnConsultationFee(page, await browser.newPage());
 
   await page.goto('./reports/doctor-fees');
 
@@ -71,7 +78,11 @@ test('acceptance check 11: a 20% fee on a 200,000 consultation is reported as 40
 test.describe('offline', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('a whole visit with a photo arrives after a restart and a reconnect', async ({ page, context, browser }) => {
+  test('a whole visit with a photo arrives after a restart and a reconnect', async ({
+    page,
+    context,
+    browser,
+  }) => {
     const { owner, doctor, petId } = await createClinic();
     await signIn(page, doctor, 'clinic');
     await expect(page.getByText('No patients right now')).toBeVisible();
@@ -99,7 +110,9 @@ test.describe('offline', () => {
 
     await page.reload();
     await expect(page.getByRole('button', { name: 'Left front paw' })).toBeVisible();
-    expect(await callApi(owner, 'GET', `/pets/${petId}/medical-record`)).toMatchObject({ visits: [] });
+    expect(await callApi(owner, 'GET', `/pets/${petId}/medical-record`)).toMatchObject({
+      visits: [],
+    });
     await context.setOffline(false);
 
     const ownerPage = await browser.newPage();

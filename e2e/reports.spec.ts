@@ -13,7 +13,7 @@ import {
   receiveStock,
   type TestBusiness,
 } from './support/api';
-import { createClinic, finishVisit, openWalkIn } from './support/clinic';
+import { earnConsultationFee } from './support/clinic';
 import { downloadZip } from './support/files';
 import { signIn } from './support/signIn';
 
@@ -173,16 +173,7 @@ test('a reversed range is refused at the field', async ({ page }) => {
 });
 
 test('a payout lowers what a doctor is owed', async ({ page, browser }) => {
-  const { owner, doctor } = await createClinic();
-  await signIn(page, owner, 'doctor-fees');
-  await page.getByRole('button', { name: /Consultation/ }).click();
-  await page.getByLabel('Fee', { exact: true }).fill('20');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  const doctorPage = await browser.newPage();
-  await signIn(doctorPage, doctor, 'clinic');
-  await openWalkIn(doctorPage, 'Consultation');
-  await finishVisit(doctorPage);
+  await earnConsultationFee(page, await browser.newPage());
   await page.goto('./reports/doctor-fees');
 
   await page.getByRole('button', { name: 'Record payout' }).click();

@@ -2,7 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import { callApi, createBusiness, createItem, inviteStaff, pushMutation, type TestBusiness, type TestUser } from './api';
+import {
+  callApi,
+  createBusiness,
+  createItem,
+  inviteStaff,
+  pushMutation,
+  type TestBusiness,
+  type TestUser,
+} from './api';
+import { signIn } from './signIn';
 
 export interface TestClinic extends TestBusiness {
   doctor: TestUser;
@@ -16,10 +25,25 @@ export async function createClinic(): Promise<TestClinic> {
   const [customerId, petId] = [randomUUID(), randomUUID()];
   await pushMutation(owner, 'customer.create', { id: customerId, name: 'Dewi Lestari' });
   await pushMutation(owner, 'pet.create', { id: petId, customerId, name: 'Bruno', species: 'Dog' });
-  await createItem(business, { type: 'service', name: 'Consultation', price: 200_000, serviceCategory: 'clinic', durationMin: 30 });
+  await createItem(business, {
+    type: 'service',
+    name: 'Consultation',
+    price: 200_000,
+    serviceCategory: 'clinic',
+    durationMin: 30,
+  });
   await createItem(business, { type: 'drug', name: 'Amoxicillin', price: 10_000, unit: 'tablet' });
-  await callApi(owner, 'POST', '/rooms', { branchId, name: 'Ward 1', capacity: 1, dailyRate: 150_000 });
-  return { ...business, petId, doctor: await inviteStaff(business, { role: 'doctor', name: 'Dr Sari' }) };
+  await callApi(owner, 'POST', '/rooms', {
+    branchId,
+    name: 'Ward 1',
+    capacity: 1,
+    dailyRate: 150_000,
+  });
+  return {
+    ...business,
+    petId,
+    doctor: await inviteStaff(business, { role: 'doctor', name: 'Dr Sari' }),
+  };
 }
 
 export async function chooseOption(page: Page, field: string, option: string): Promise<void> {
@@ -51,4 +75,18 @@ export async function finishVisit(page: Page): Promise<void> {
   await openStep(page, 'Treatment');
   await pressAndConfirm(page, 'Finish visit');
   await expect(page.getByRole('button', { name: 'Add correction' })).toBeVisible();
+}
+
+/** In a new clinic, the Owner sets a fee of 20% and the doctor finishes one consultation. */
+export async function earnConsultationFee(ownerPage: Page, doctorPage: Page): Promise<void> {
+  const { owner, doctor } = await createClinic();
+  await signIn(ownerPage, owner, 'doctor-fees');
+  await ownerPage.getByRole('button', { name: /Consultation/ }).click();
+  await ownerPage.getByLabel('Fee', { exact: true }).fill('20');
+  await ownerPage.getByRole('button', { name: 'Save' }).click();
+  await expect(ownerPage.getByRole('dialog')).toBeHidden();
+
+  await signIn(doctorPage, doctor, 'clinic');
+  await openWalkIn(doctorPage, 'Consultation');
+  await finishVisit(doctorPage);
 }

@@ -81,7 +81,7 @@ describe('a number with two readings', () => {
 });
 
 describe('a file that is refused', () => {
-  const cell = (reference) => `<c r="${reference}"><v>1</v></c>`;
+  const buildCell = (reference) => `<c r="${reference}"><v>1</v></c>`;
 
   it.each([
     ['an image', 422, 'not_a_spreadsheet', () => Buffer.from('89504e470d0a1a0a0000000d', 'hex')],
@@ -106,7 +106,7 @@ describe('a file that is refused', () => {
       'a workbook with a distant cell',
       413,
       'sheet_too_large',
-      () => packWorkbook(`<row r="1000000">${cell('ZZ1000000')}</row>`),
+      () => packWorkbook(`<row r="1000000">${buildCell('ZZ1000000')}</row>`),
     ],
     [
       'a workbook with an impossible row',

@@ -1,4 +1,4 @@
-import { compareNames } from '@domain/compare';
+import { compareByName } from '@domain/compare';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -69,7 +69,7 @@ function CustomerPets({ customerId }: { customerId: string }): ReactElement | nu
   const canAdd = useSession().can('manageCustomers');
   const pets = [...useRecordsBy('pet', 'customerId', customerId)].sort(
     (first, second) =>
-      Number(first.deceased) - Number(second.deceased) || compareNames(first.name, second.name),
+      Number(first.deceased) - Number(second.deceased) || compareByName(first, second),
   );
   if (pets.length === 0 && !canAdd) return null;
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
+import { useContactLinks } from '@/components/customers/useContactLinks';
 import { PetAlerts } from '@/components/pets/PetAlerts';
 import { PetRow } from '@/components/pets/PetRow';
 import { IconButton, ListCard, ListRow } from '@/components/ui';
@@ -14,9 +14,9 @@ export function BookingPetCard({ petId }: { petId: string }): ReactElement | nul
   const navigation = useNavigation();
   const pet = useRecord('pet', petId);
   const customer = useRecord('customer', pet?.customerId);
+  const { startCall } = useContactLinks(customer);
   if (!pet) return null;
 
-  const dialledNumber = customer?.phone.replace(/[^\d+]/g, '');
   return (
     <>
       <ListCard>
@@ -27,12 +27,12 @@ export function BookingPetCard({ petId }: { petId: string }): ReactElement | nul
             title={customer.name}
             subtitle={customer.phone}
             action={
-              dialledNumber ? (
+              startCall ? (
                 <IconButton
                   icon="call-outline"
                   tone="brand"
                   label={t('bookings.detail.call', { name: customer.name })}
-                  onPress={() => Linking.openURL(`tel:${dialledNumber}`)}
+                  onPress={startCall}
                 />
               ) : null
             }

@@ -97,8 +97,8 @@ export function listDateReadings(cell: string, today: string): Readings<DateOrde
 export function inferConvention<Convention extends string>(
   columnReadings: readonly Readings<Convention>[],
 ): Convention | undefined {
-  const proofs = columnReadings.flatMap((readings) =>
+  const unambiguousConventions = columnReadings.flatMap((readings) =>
     readings.size === 1 ? [...readings.keys()] : [],
   );
-  return new Set(proofs).size === 1 ? proofs[0] : undefined;
+  return new Set(unambiguousConventions).size === 1 ? unambiguousConventions[0] : undefined;
 }
