@@ -41,5 +41,13 @@ export function buildConsultationCharge(
   fields: Partial<RecordOf<'charge'>> = {},
 ): RecordOf<'charge'> {
   const { id: refId, name, price, department } = consultation;
-  return buildRecord('charge', { petId: patient.id, refId, name, price, department, qty: 1, ...fields });
+  return buildRecord('charge', {
+    petId: patient.id,
+    refId,
+    name,
+    price,
+    department,
+    qty: 1,
+    ...fields,
+  });
 }

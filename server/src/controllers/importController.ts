@@ -1,6 +1,12 @@
 import { sendDownload } from '../http/download';
 import type { ControllerRequest } from '../http/route';
-import type { CustomerImport, ImportQuery, ItemExportQuery, ItemImport, ItemImportQuery } from '../schemas/importSchemas';
+import type {
+  CustomerImport,
+  ImportQuery,
+  ItemExportQuery,
+  ItemImport,
+  ItemImportQuery,
+} from '../schemas/importSchemas';
 import { CUSTOMER_HEADERS } from '../services/imports/customers/customerHeaders';
 import { exportCustomers } from '../services/imports/customers/exportCustomers';
 import { importCustomers, previewCustomers } from '../services/imports/customers/importCustomers';

@@ -2,7 +2,13 @@ import * as importController from '../controllers/importController';
 import { LIMITS } from '../domain/limits';
 import { defineRoute } from '../http/route';
 import { fileBody } from '../schemas/fileSchemas';
-import { customerImportResponse, importQuery, itemExportQuery, itemImportQuery, itemImportResponse } from '../schemas/importSchemas';
+import {
+  customerImportResponse,
+  importQuery,
+  itemExportQuery,
+  itemImportQuery,
+  itemImportResponse,
+} from '../schemas/importSchemas';
 
 export const importRoutes = [
   defineRoute({

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { idField, nameField } from '../domain/fields';
-import { DATE_ORDERS, DECIMAL_SEPARATORS, PROBLEM_CODES, VENDORS } from '../domain/imports/importFields';
+import {
+  DATE_ORDERS,
+  DECIMAL_SEPARATORS,
+  PROBLEM_CODES,
+  VENDORS,
+} from '../domain/imports/importFields';
 
 /** True when it is present without a value, as in `?dryRun`. */
 const flagParameter = z
@@ -15,13 +20,18 @@ export const importQuery = z.object({
     .string()
     .regex(/^\w+:\d+(,\w+:\d+)*$/)
     .optional()
-    .describe('Fields and zero-based column indexes in place of header matching: `name:0,price:3`.'),
+    .describe(
+      'Fields and zero-based column indexes in place of header matching: `name:0,price:3`.',
+    ),
   decimalSeparator: z
     .enum(DECIMAL_SEPARATORS)
     .optional()
     .describe('Decides numbers such as 1.250, which have two readings.'),
   dateOrder: z.enum(DATE_ORDERS).optional().describe('Decides dates such as 01/02/2020.'),
-  encoding: z.enum(['utf-8', 'windows-1252']).optional().describe('Of a CSV file; utf-8 if absent.'),
+  encoding: z
+    .enum(['utf-8', 'windows-1252'])
+    .optional()
+    .describe('Of a CSV file; utf-8 if absent.'),
   limit: z.coerce.number().int().min(0).optional().describe('The most rows and errors to list.'),
 });
 export type ImportQuery = z.infer<typeof importQuery>;
@@ -29,7 +39,9 @@ export type ImportQuery = z.infer<typeof importQuery>;
 export const itemImportQuery = importQuery.extend({
   branch: idField.describe('The branch whose stock the file holds.'),
   location: nameField.optional().describe("The location to read from a vendor's file."),
-  keepStock: flagParameter.optional().describe('Leaves alone the stock that a branch already tracks.'),
+  keepStock: flagParameter
+    .optional()
+    .describe('Leaves alone the stock that a branch already tracks.'),
 });
 export type ItemImportQuery = z.infer<typeof itemImportQuery>;
 

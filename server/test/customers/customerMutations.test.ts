@@ -9,7 +9,12 @@ describe('customers', () => {
 
     const id = await addCustomer(business, { name: 'Dewi' });
 
-    expect(await business.owner.pullRecord('customer', id)).toMatchObject({ name: 'Dewi', phone: '', email: null, noMarketing: false });
+    expect(await business.owner.pullRecord('customer', id)).toMatchObject({
+      name: 'Dewi',
+      phone: '',
+      email: null,
+      noMarketing: false,
+    });
   });
 
   it("merge two devices' edits of different fields", async () => {
@@ -20,7 +25,10 @@ describe('customers', () => {
     await business.owner.push('customer.update', { id, phone: '0812' });
     await cashier.push('customer.update', { id, notes: 'Prefers mornings' });
 
-    expect(await business.owner.pullRecord('customer', id)).toMatchObject({ phone: '0812', notes: 'Prefers mornings' });
+    expect(await business.owner.pullRecord('customer', id)).toMatchObject({
+      phone: '0812',
+      notes: 'Prefers mornings',
+    });
   });
 
   it('cannot be edited by another business', async () => {
@@ -54,7 +62,11 @@ describe('pets', () => {
     const customerId = await addCustomer(await createTestBusiness());
     const other = await createTestBusiness();
 
-    const response = await other.owner.push('pet.create', { id: randomUUID(), customerId, name: 'Milo' });
+    const response = await other.owner.push('pet.create', {
+      id: randomUUID(),
+      customerId,
+      name: 'Milo',
+    });
 
     expect(response.status).toBe(404);
   });
@@ -63,7 +75,10 @@ describe('pets', () => {
     const business = await createTestBusiness();
     const id = await addPet(business);
 
-    const response = await business.owner.push('pet.update', { id, photoUrl: 'https://example.invalid/a.jpg' });
+    const response = await business.owner.push('pet.update', {
+      id,
+      photoUrl: 'https://example.invalid/a.jpg',
+    });
 
     expect(response.status).toBe(422);
   });

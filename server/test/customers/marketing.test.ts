@@ -46,7 +46,13 @@ describe("a customer's summary", () => {
     const { business, customerId } = await createShop();
     const petId = await addPet(business, { customerId });
     setTime('2026-04-02T03:00:00Z');
-    const visit = { id: crypto.randomUUID(), branchId: business.branchId, petId, doctorId: null, serviceId: null };
+    const visit = {
+      id: crypto.randomUUID(),
+      branchId: business.branchId,
+      petId,
+      doctorId: null,
+      serviceId: null,
+    };
     await expectSuccess(business.owner.push('visit.open', visit));
 
     const { body } = await business.owner.get(`/customers/${customerId}/summary`);
@@ -81,7 +87,12 @@ describe('a marketing segment', () => {
 
     const { body } = await business.owner.get('/marketing/segment');
 
-    expect(body).toMatchObject({ customerCount: 4, contactCount: 2, withoutContactCount: 1, noMarketingCount: 1 });
+    expect(body).toMatchObject({
+      customerCount: 4,
+      contactCount: 2,
+      withoutContactCount: 1,
+      noMarketingCount: 1,
+    });
   });
 
   it.each([
@@ -98,7 +109,9 @@ describe('a marketing segment', () => {
     await addPet(business, { customerId, species: 'Cat', deceased: true });
     await sellOn('2026-04-05', 2);
 
-    expect((await business.owner.get('/marketing/segment', filter)).body).toMatchObject({ contactCount });
+    expect((await business.owner.get('/marketing/segment', filter)).body).toMatchObject({
+      contactCount,
+    });
   });
 
   it('exports only the contacts, with the phone as text', async () => {

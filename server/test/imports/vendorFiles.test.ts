@@ -13,13 +13,19 @@ describe('a Loyverse file', () => {
 
     const preview = await previewItems(await createTestBusiness(), file);
 
-    expect(preview).toMatchObject({ vendor: 'loyverse', question: null, rows: [{ price: 3_100, cost: 2_800, qty: 36 }] });
+    expect(preview).toMatchObject({
+      vendor: 'loyverse',
+      question: null,
+      rows: [{ price: 3_100, cost: 2_800, qty: 36 }],
+    });
   });
 
   it('reads 36,000 as 36 when saved with semicolons', async () => {
     const file = `${HEADER.replaceAll(',', ';')}\nball;10001;Ball;N;;2800;3100;36,000`;
 
-    expect((await previewItems(await createTestBusiness(), file)).rows).toMatchObject([{ qty: 36 }]);
+    expect((await previewItems(await createTestBusiness(), file)).rows).toMatchObject([
+      { qty: 36 },
+    ]);
   });
 
   it('asks about a price that was later given a thousands separator', async () => {
@@ -40,17 +46,23 @@ describe('a Loyverse file', () => {
 });
 
 describe('a Square file', () => {
-  const HEADER = 'Token,Item Name,Variation Name,Price,Current Quantity North,Price North,Current Quantity South,Price South';
+  const HEADER =
+    'Token,Item Name,Variation Name,Price,Current Quantity North,Price North,Current Quantity South,Price South';
   const TWO_LOCATIONS = `${HEADER}\nT1,Ball,Regular,5.95,4,,9,6.50`;
 
   it('asks which location to read when they differ', async () => {
     const { question } = await previewItems(await createDollarBusiness(), TWO_LOCATIONS);
 
-    expect(question).toMatchObject({ parameter: 'location', choices: [{ value: 'North' }, { value: 'South' }] });
+    expect(question).toMatchObject({
+      parameter: 'location',
+      choices: [{ value: 'North' }, { value: 'South' }],
+    });
   });
 
   it("reads the chosen location's stock and price", async () => {
-    const { rows } = await previewItems(await createDollarBusiness(), TWO_LOCATIONS, { location: 'South' });
+    const { rows } = await previewItems(await createDollarBusiness(), TWO_LOCATIONS, {
+      location: 'South',
+    });
 
     expect(rows).toMatchObject([{ name: 'Ball', price: 650, qty: 9 }]);
   });

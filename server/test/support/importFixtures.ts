@@ -10,7 +10,10 @@ export function uploadFile(client: StaffClient, path: string, file: File, query:
 }
 
 export function importItems(business: TestBusiness, file: File, query: object = {}) {
-  return uploadFile(business.owner, '/imports/items', file, { branch: business.branchId, ...query });
+  return uploadFile(business.owner, '/imports/items', file, {
+    branch: business.branchId,
+    ...query,
+  });
 }
 
 export function previewItems(business: TestBusiness, file: File, query: object = {}) {
@@ -37,7 +40,8 @@ export function packWorkbook(rowsXml: string): Buffer {
   const parts = {
     'xl/workbook.xml': `<workbook xmlns:r="${relationship}"><sheets><sheet name="Sheet1" sheetId="1" r:id="rId1"/></sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="rId1" Type="${relationship}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
-    'xl/styles.xml': '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
+    'xl/styles.xml':
+      '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
     'xl/worksheets/sheet1.xml': `<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`,
   };
   const entries = Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)]);
@@ -49,7 +53,8 @@ export function buildWorkbook(rows: (string | number | { dateSerial: number })[]
     const cellsXml = cells.map((cell, columnIndex) => {
       const reference = String.fromCharCode(65 + columnIndex) + (rowIndex + 1);
       if (typeof cell === 'number') return `<c r="${reference}"><v>${cell}</v></c>`;
-      if (typeof cell === 'object') return `<c r="${reference}" s="1"><v>${cell.dateSerial}</v></c>`;
+      if (typeof cell === 'object')
+        return `<c r="${reference}" s="1"><v>${cell.dateSerial}</v></c>`;
       return `<c r="${reference}" t="inlineStr"><is><t>${cell}</t></is></c>`;
     });
     return `<row r="${rowIndex + 1}">${cellsXml.join('')}</row>`;

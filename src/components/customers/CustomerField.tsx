@@ -18,8 +18,19 @@ export function CustomerField({ label, value, error, onChange }: CustomerFieldPr
 
   return (
     <>
-      <PickerField label={label} valueText={customer?.name} icon="search-outline" error={error} onPress={() => setIsOpen(true)} />
-      <CustomerPicker omitsPet visible={isOpen} onSelect={(customerId) => onChange(customerId)} onClose={() => setIsOpen(false)} />
+      <PickerField
+        label={label}
+        valueText={customer?.name}
+        icon="search-outline"
+        error={error}
+        onPress={() => setIsOpen(true)}
+      />
+      <CustomerPicker
+        omitsPet
+        visible={isOpen}
+        onSelect={(customerId) => onChange(customerId)}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

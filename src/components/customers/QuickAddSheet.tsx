@@ -110,13 +110,15 @@ export function QuickAddSheet({
           )}
         </>
       )}
-      {pet !== 'omitted' && (<FormTextField
-        control={control}
-        name="petName"
-        kind="name"
-        label={t('customers.quickAdd.petName')}
-        hint={hasPet ? undefined : t('common.optional')}
-      />)}
+      {pet !== 'omitted' && (
+        <FormTextField
+          control={control}
+          name="petName"
+          kind="name"
+          label={t('customers.quickAdd.petName')}
+          hint={hasPet ? undefined : t('common.optional')}
+        />
+      )}
       {hasPet && <FormSpeciesField control={control} name="species" />}
     </Sheet>
   );

@@ -16,7 +16,12 @@ interface ColumnsStepProps {
   onBack: () => void;
 }
 
-export function ColumnsStep({ fileName, preview, onSubmit, onBack }: ColumnsStepProps): ReactElement {
+export function ColumnsStep({
+  fileName,
+  preview,
+  onSubmit,
+  onBack,
+}: ColumnsStepProps): ReactElement {
   const { t } = useTranslation();
   const { kind, columns } = preview;
   const getFieldLabel = useFieldLabel(kind);
@@ -37,13 +42,24 @@ export function ColumnsStep({ fileName, preview, onSubmit, onBack }: ColumnsStep
   const footer = (
     <>
       {missingFields.length > 0 && (
-        <Banner tone="warning" message={t('imports.columns.missing', { fields: missingFields.map(getFieldLabel).join(', ') })} />
+        <Banner
+          tone="warning"
+          message={t('imports.columns.missing', {
+            fields: missingFields.map(getFieldLabel).join(', '),
+          })}
+        />
       )}
       <Button label={t('common.continue')} disabled={missingFields.length > 0} onPress={submit} />
     </>
   );
   return (
-    <ImportStep step="check" heading={t('imports.columns.heading')} fileName={fileName} footer={footer} onBack={onBack}>
+    <ImportStep
+      step="check"
+      heading={t('imports.columns.heading')}
+      fileName={fileName}
+      footer={footer}
+      onBack={onBack}
+    >
       <Text tone="muted">{t('imports.columns.explanation')}</Text>
       <Card gap="lg">
         {columns.map(({ header, samples }, index) => (

@@ -33,9 +33,13 @@ export function DoneStep({ result, onRestart }: DoneStepProps): ReactElement {
     >
       <Stack align="center" gap="sm" padding="xl">
         <IconTile round icon="checkmark" tone="success" size={72} />
-        <Text variant="page" role="heading" aria-level={2} align="center">{t('imports.done.heading')}</Text>
+        <Text variant="page" role="heading" aria-level={2} align="center">
+          {t('imports.done.heading')}
+        </Text>
         <Text tone="muted" align="center">
-          {count > 0 ? t('imports.done.skipped', { count, total: quantity(count) }) : t('imports.done.message')}
+          {count > 0
+            ? t('imports.done.skipped', { count, total: quantity(count) })
+            : t('imports.done.message')}
         </Text>
       </Stack>
       <ImportCounts result={result} />

@@ -13,7 +13,11 @@ interface ExpandableListProps {
   rows: ReactElement[];
 }
 
-export function ExpandableList({ title, totalCount, rows }: ExpandableListProps): ReactElement | null {
+export function ExpandableList({
+  title,
+  totalCount,
+  rows,
+}: ExpandableListProps): ReactElement | null {
   const { t } = useTranslation();
   const { quantity } = useFormat();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -24,9 +28,18 @@ export function ExpandableList({ title, totalCount, rows }: ExpandableListProps)
     <Stack gap="sm">
       <SectionHeader title={title} />
       <ListCard>{visibleRows}</ListCard>
-      {visibleRows.length < rows.length && <Button variant="ghost" size="small" label={t('common.showMore')} onPress={() => setIsExpanded(true)} />}
+      {visibleRows.length < rows.length && (
+        <Button
+          variant="ghost"
+          size="small"
+          label={t('common.showMore')}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       {isExpanded && totalCount > rows.length && (
-        <Text variant="caption" tone="muted" align="center">{t('imports.review.more', { total: quantity(totalCount - rows.length) })}</Text>
+        <Text variant="caption" tone="muted" align="center">
+          {t('imports.review.more', { total: quantity(totalCount - rows.length) })}
+        </Text>
       )}
     </Stack>
   );

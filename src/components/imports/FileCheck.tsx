@@ -3,7 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/client';
-import { useImportPreview, type ImportFile, type ImportOptions, type ImportResult } from '@/api/imports';
+import {
+  useImportPreview,
+  type ImportFile,
+  type ImportOptions,
+  type ImportResult,
+} from '@/api/imports';
 import { EmptyState, ErrorState, SkeletonCard, SkeletonList } from '@/components/ui';
 import { useErrorMessage } from '@/i18n';
 
@@ -38,7 +43,10 @@ export function FileCheck({ file, branchId, onImported, onCancel }: FileCheckPro
   }
 
   if (error) {
-    const windowsAction = { label: t('imports.check.readAsWindows'), onPress: () => changeOptions({ encoding: 'windows-1252' }) };
+    const windowsAction = {
+      label: t('imports.check.readAsWindows'),
+      onPress: () => changeOptions({ encoding: 'windows-1252' }),
+    };
     return (
       <ImportStep step="check" heading={t('imports.check.heading')} {...stepProps}>
         {isFileRefusal(error) ? (
@@ -78,9 +86,25 @@ export function FileCheck({ file, branchId, onImported, onCancel }: FileCheckPro
   }
   if (question) {
     const { parameter } = question;
-    return <QuestionStep {...stepProps} parameter={parameter} question={question} onAnswer={(value) => changeOptions({ [parameter]: value })} />;
+    return (
+      <QuestionStep
+        {...stepProps}
+        parameter={parameter}
+        question={question}
+        onAnswer={(value) => changeOptions({ [parameter]: value })}
+      />
+    );
   }
   return (
-    <ReviewStep file={file} options={options} preview={preview} isOutdated={isPlaceholderData} onOptionsChange={changeOptions} onEditColumns={() => setIsEditingColumns(true)} onImported={onImported} onBack={onCancel} />
+    <ReviewStep
+      file={file}
+      options={options}
+      preview={preview}
+      isOutdated={isPlaceholderData}
+      onOptionsChange={changeOptions}
+      onEditColumns={() => setIsEditingColumns(true)}
+      onImported={onImported}
+      onBack={onCancel}
+    />
   );
 }

@@ -5,7 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { DownloadSheet } from '@/components/download/DownloadSheet';
 import { useDownload } from '@/components/download/useDownload';
 import { OnlineSubmitButton } from '@/components/sync/OnlineSubmitButton';
-import { Badge, Card, IconTile, ListCard, ListRow, Row, SegmentedControl, SelectField, Stack, Text, useToast } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  IconTile,
+  ListCard,
+  ListRow,
+  Row,
+  SegmentedControl,
+  SelectField,
+  Stack,
+  Text,
+  useToast,
+} from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useToday } from '@/contexts/useToday';
 import { shareTextFile } from '@/platform/shareTextFile';
@@ -23,7 +35,13 @@ interface FileStepProps {
   onPickFile: () => Promise<void>;
 }
 
-export function FileStep({ kind, branchId, onKindChange, onBranchChange, onPickFile }: FileStepProps): ReactElement {
+export function FileStep({
+  kind,
+  branchId,
+  onKindChange,
+  onBranchChange,
+  onPickFile,
+}: FileStepProps): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const today = useToday();
@@ -32,7 +50,9 @@ export function FileStep({ kind, branchId, onKindChange, onBranchChange, onPickF
 
   function shareTemplate(): void {
     const text = `\uFEFF${Object.values(TEMPLATE_HEADERS[kind]).join(',')}\r\n`;
-    shareTextFile({ fileName: `pawtally-${kind}-template.csv`, mimeType, text }).catch(toast.showError);
+    shareTextFile({ fileName: `pawtally-${kind}-template.csv`, mimeType, text }).catch(
+      toast.showError,
+    );
   }
 
   function exportRecords(): void {
@@ -41,27 +61,68 @@ export function FileStep({ kind, branchId, onKindChange, onBranchChange, onPickF
   }
 
   return (
-    <ImportStep step="file" heading={t('imports.file.heading')} footer={<OnlineSubmitButton icon="folder-open-outline" label={t('imports.file.pick')} onPress={onPickFile} />}>
+    <ImportStep
+      step="file"
+      heading={t('imports.file.heading')}
+      footer={
+        <OnlineSubmitButton
+          icon="folder-open-outline"
+          label={t('imports.file.pick')}
+          onPress={onPickFile}
+        />
+      }
+    >
       {can('manageBusiness') && (
-        <SegmentedControl label={t('imports.file.kind')} options={IMPORT_KINDS.map((value) => ({ value, label: t(`imports.kinds.${value}.name`) }))} value={kind} onChange={onKindChange} />
+        <SegmentedControl
+          label={t('imports.file.kind')}
+          options={IMPORT_KINDS.map((value) => ({
+            value,
+            label: t(`imports.kinds.${value}.name`),
+          }))}
+          value={kind}
+          onChange={onKindChange}
+        />
       )}
       <Card padding="xl">
         <Stack align="center" gap="sm">
           <IconTile round icon={kind === 'items' ? 'cube-outline' : 'people-outline'} size={64} />
-          <Text variant="card" align="center">{t(`imports.kinds.${kind}.headline`)}</Text>
-          <Text variant="label" weight="regular" tone="muted" align="center">{t(`imports.kinds.${kind}.explanation`)}</Text>
+          <Text variant="card" align="center">
+            {t(`imports.kinds.${kind}.headline`)}
+          </Text>
+          <Text variant="label" weight="regular" tone="muted" align="center">
+            {t(`imports.kinds.${kind}.explanation`)}
+          </Text>
         </Stack>
         <Row wrap gap="xs" justify="center">
-          {FORMAT_NAMES.map((name) => <Badge key={name} label={name} />)}
+          {FORMAT_NAMES.map((name) => (
+            <Badge key={name} label={name} />
+          ))}
         </Row>
-        <Text variant="caption" tone="muted" align="center">{t('imports.file.limits')}</Text>
+        <Text variant="caption" tone="muted" align="center">
+          {t('imports.file.limits')}
+        </Text>
       </Card>
       {kind === 'items' && branches.length > 1 && (
-        <SelectField label={t('imports.file.branch')} options={branches.map(({ id, name }) => ({ value: id, label: name }))} value={branchId} onChange={onBranchChange} />
+        <SelectField
+          label={t('imports.file.branch')}
+          options={branches.map(({ id, name }) => ({ value: id, label: name }))}
+          value={branchId}
+          onChange={onBranchChange}
+        />
       )}
       <ListCard>
-        <ListRow icon="document-text-outline" title={t('imports.file.template')} subtitle={t('imports.file.templateHint')} onPress={shareTemplate} />
-        <ListRow icon="download-outline" title={t(`imports.kinds.${kind}.export`)} subtitle={t('imports.file.exportHint')} onPress={exportRecords} />
+        <ListRow
+          icon="document-text-outline"
+          title={t('imports.file.template')}
+          subtitle={t('imports.file.templateHint')}
+          onPress={shareTemplate}
+        />
+        <ListRow
+          icon="download-outline"
+          title={t(`imports.kinds.${kind}.export`)}
+          subtitle={t('imports.file.exportHint')}
+          onPress={exportRecords}
+        />
       </ListCard>
       <DownloadSheet download={download} />
     </ImportStep>

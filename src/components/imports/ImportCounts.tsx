@@ -8,7 +8,13 @@ import { useFormat } from '@/i18n';
 
 const ACTIONS = ['create', 'update', 'unchanged'] as const;
 
-function CountRow({ title, counts }: { title: string; counts: Schemas['ImportCounts'] }): ReactElement {
+function CountRow({
+  title,
+  counts,
+}: {
+  title: string;
+  counts: Schemas['ImportCounts'];
+}): ReactElement {
   const { t } = useTranslation();
   const { quantity } = useFormat();
 
@@ -20,9 +26,20 @@ function CountRow({ title, counts }: { title: string; counts: Schemas['ImportCou
           const label = t(`imports.actions.${action}`);
           const value = quantity(counts[action] ?? 0);
           return (
-            <Stack key={action} accessible role="group" aria-label={`${label}: ${value}`} flex gap="none">
-              <FittedText variant="page" tone={counts[action] ? 'brand' : 'muted'}>{value}</FittedText>
-              <Text variant="caption" tone="muted">{label}</Text>
+            <Stack
+              key={action}
+              accessible
+              role="group"
+              aria-label={`${label}: ${value}`}
+              flex
+              gap="none"
+            >
+              <FittedText variant="page" tone={counts[action] ? 'brand' : 'muted'}>
+                {value}
+              </FittedText>
+              <Text variant="caption" tone="muted">
+                {label}
+              </Text>
             </Stack>
           );
         })}

@@ -14,12 +14,26 @@ interface ImportStepProps {
   children: ReactNode;
 }
 
-export function ImportStep({ step, heading, fileName, footer, onBack, children }: ImportStepProps): ReactElement {
+export function ImportStep({
+  step,
+  heading,
+  fileName,
+  footer,
+  onBack,
+  children,
+}: ImportStepProps): ReactElement {
   const { t } = useTranslation();
   const stepIndex = STEPS.indexOf(step);
 
   return (
-    <Screen key={step} title={t('imports.title')} subtitle={fileName} width="form" footer={footer} onBack={onBack}>
+    <Screen
+      key={step}
+      title={t('imports.title')}
+      subtitle={fileName}
+      width="form"
+      footer={footer}
+      onBack={onBack}
+    >
       <Row gap="xs">
         {STEPS.map((name, index) => (
           <Stack key={name} flex>
@@ -28,8 +42,12 @@ export function ImportStep({ step, heading, fileName, footer, onBack, children }
         ))}
       </Row>
       <Row>
-        <Text flex variant="section" role="heading" aria-level={2}>{heading}</Text>
-        <Text variant="caption" tone="muted">{t('imports.step', { number: stepIndex + 1, total: STEPS.length })}</Text>
+        <Text flex variant="section" role="heading" aria-level={2}>
+          {heading}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {t('imports.step', { number: stepIndex + 1, total: STEPS.length })}
+        </Text>
       </Row>
       {children}
     </Screen>

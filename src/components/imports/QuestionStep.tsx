@@ -17,12 +17,21 @@ interface QuestionStepProps {
   onBack: () => void;
 }
 
-export function QuestionStep({ fileName, parameter, question, onAnswer, onBack }: QuestionStepProps): ReactElement {
+export function QuestionStep({
+  fileName,
+  parameter,
+  question,
+  onAnswer,
+  onBack,
+}: QuestionStepProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { example, choices } = question;
 
-  function describeChoice({ value, reading }: Question['choices'][number]): { title: string; subtitle?: string } {
+  function describeChoice({ value, reading }: Question['choices'][number]): {
+    title: string;
+    subtitle?: string;
+  } {
     if (parameter === 'location') return { title: reading };
     if (parameter === 'dateOrder') {
       const order = value === 'dayFirst' ? 'dayFirst' : 'monthFirst';
@@ -38,17 +47,33 @@ export function QuestionStep({ fileName, parameter, question, onAnswer, onBack }
   }
 
   return (
-    <ImportStep step="check" heading={t(`imports.questions.${parameter}.heading`)} fileName={fileName} onBack={onBack}>
+    <ImportStep
+      step="check"
+      heading={t(`imports.questions.${parameter}.heading`)}
+      fileName={fileName}
+      onBack={onBack}
+    >
       <Text tone="muted">{t(`imports.questions.${parameter}.explanation`)}</Text>
       {parameter !== 'location' && (
         <Card gap="none" padding="xl">
-          <Text variant="caption" tone="muted" align="center">{`${t('imports.row', { number: example.rowNumber })} · ${example.column}`}</Text>
-          <Text variant="display" align="center">{example.value}</Text>
+          <Text
+            variant="caption"
+            tone="muted"
+            align="center"
+          >{`${t('imports.row', { number: example.rowNumber })} · ${example.column}`}</Text>
+          <Text variant="display" align="center">
+            {example.value}
+          </Text>
         </Card>
       )}
       <ListCard>
         {choices.map((choice) => (
-          <ListRow key={choice.value} icon={parameter === 'location' ? 'storefront-outline' : undefined} {...describeChoice(choice)} onPress={() => onAnswer(choice.value)} />
+          <ListRow
+            key={choice.value}
+            icon={parameter === 'location' ? 'storefront-outline' : undefined}
+            {...describeChoice(choice)}
+            onPress={() => onAnswer(choice.value)}
+          />
         ))}
       </ListCard>
     </ImportStep>

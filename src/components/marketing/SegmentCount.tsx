@@ -16,10 +16,18 @@ export function SegmentCount({ segment }: { segment: Schemas['Segment'] }): Reac
         <Text variant="label">{t('customers.marketing.matching')}</Text>
         <Row wrap align="baseline">
           <Text variant="display">{quantity(contactCount)}</Text>
-          <Text>{t('customers.marketing.ofTotal', { count: customerCount, total: quantity(customerCount) })}</Text>
+          <Text>
+            {t('customers.marketing.ofTotal', {
+              count: customerCount,
+              total: quantity(customerCount),
+            })}
+          </Text>
         </Row>
         <Text variant="caption">
-          {t('customers.marketing.leftOut', { withoutContact: quantity(withoutContactCount), noMarketing: quantity(noMarketingCount) })}
+          {t('customers.marketing.leftOut', {
+            withoutContact: quantity(withoutContactCount),
+            noMarketing: quantity(noMarketingCount),
+          })}
         </Text>
       </Stack>
     </GradientCard>

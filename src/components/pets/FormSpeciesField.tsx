@@ -12,7 +12,9 @@ interface FormSpeciesFieldProps<Values extends FieldValues, Output> {
   name: FieldPath<Values>;
 }
 
-export function FormSpeciesField<Values extends FieldValues, Output>(binding: FormSpeciesFieldProps<Values, Output>): ReactElement {
+export function FormSpeciesField<Values extends FieldValues, Output>(
+  binding: FormSpeciesFieldProps<Values, Output>,
+): ReactElement {
   const { field, fieldState } = useController(binding);
   const { value, onChange } = field;
   const { t } = useTranslation();

@@ -31,8 +31,20 @@ export function PetPhotoField({ pet, newPhoto, onChange }: PetPhotoFieldProps): 
       ) : (
         <PetAvatar pet={pet} size={PHOTO_SIZE} />
       )}
-      <Button size="small" variant="ghost" icon="camera-outline" label={label} onPress={() => setIsOpen(true)} />
-      <PhotoPickerSheet visible={isOpen} title={label} onPick={onChange} onRemove={hasPhoto ? () => onChange(null) : undefined} onClose={() => setIsOpen(false)} />
+      <Button
+        size="small"
+        variant="ghost"
+        icon="camera-outline"
+        label={label}
+        onPress={() => setIsOpen(true)}
+      />
+      <PhotoPickerSheet
+        visible={isOpen}
+        title={label}
+        onPick={onChange}
+        onRemove={hasPhoto ? () => onChange(null) : undefined}
+        onClose={() => setIsOpen(false)}
+      />
     </Stack>
   );
 }

@@ -23,9 +23,15 @@ export function ChargeDetailScreen({ route }: ScreenProps<'ChargeDetail'>): Reac
         {(detail) => <ChargeFacts detail={detail} />}
       </QueryView>
       {canWriteOff && (
-        <Button variant="dangerGhost" label={t('clinic.writeOff.open')} onPress={() => setIsWriteOffOpen(true)} />
+        <Button
+          variant="dangerGhost"
+          label={t('clinic.writeOff.open')}
+          onPress={() => setIsWriteOffOpen(true)}
+        />
       )}
-      {charge && isWriteOffOpen && <WriteOffSheet charge={charge} onClose={() => setIsWriteOffOpen(false)} />}
+      {charge && isWriteOffOpen && (
+        <WriteOffSheet charge={charge} onClose={() => setIsWriteOffOpen(false)} />
+      )}
     </Screen>
   );
 }

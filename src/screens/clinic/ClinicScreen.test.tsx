@@ -25,7 +25,10 @@ it('separates the pets that wait from those in examination', async () => {
 
 it('totals the unpaid charges of a visit that has left the local copy', async () => {
   const fields = { visitId: buildVisit().id, billable: true };
-  const charges = [buildConsultationCharge(fields), buildConsultationCharge({ ...fields, paid: true })];
+  const charges = [
+    buildConsultationCharge(fields),
+    buildConsultationCharge({ ...fields, paid: true }),
+  ];
 
   await renderScreen(<ClinicScreen />, { records: { pet: [patient], charge: charges } });
 

@@ -25,7 +25,10 @@ export function ClinicScreen(): ReactElement {
   const walkInAction = can('manageBookings')
     ? { label: t('clinic.walkIn.open'), onPress: () => navigation.navigate('WalkIn') }
     : undefined;
-  const billAction = { label: t('clinic.charges.takePayment'), onPress: () => navigation.navigate('ReadyToBill') };
+  const billAction = {
+    label: t('clinic.charges.takePayment'),
+    onPress: () => navigation.navigate('ReadyToBill'),
+  };
 
   return (
     <Screen
@@ -49,13 +52,24 @@ export function ClinicScreen(): ReactElement {
         />
       ) : (
         <Grid columns={1} wideColumns={2} gap="xl">
-          <QueueSection stage="waiting" rows={waiting} renderRow={(visit) => <QueueRow key={visit.id} visit={visit} />} />
-          <QueueSection stage="open" rows={open} renderRow={(visit) => <QueueRow key={visit.id} visit={visit} />} />
+          <QueueSection
+            stage="waiting"
+            rows={waiting}
+            renderRow={(visit) => <QueueRow key={visit.id} visit={visit} />}
+          />
+          <QueueSection
+            stage="open"
+            rows={open}
+            renderRow={(visit) => <QueueRow key={visit.id} visit={visit} />}
+          />
           <QueueSection
             stage="admitted"
             rows={admitted}
             renderRow={(visit) => <AdmittedRow key={visit.id} visit={visit} />}
-            action={{ label: t('clinic.board.title'), onPress: () => navigation.navigate('Inpatients') }}
+            action={{
+              label: t('clinic.board.title'),
+              onPress: () => navigation.navigate('Inpatients'),
+            }}
           />
           <QueueSection
             stage="readyToBill"

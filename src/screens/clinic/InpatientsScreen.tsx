@@ -14,7 +14,10 @@ export function InpatientsScreen(): ReactElement {
   const { branch, can } = useSession();
   const { refresh } = useSyncActions();
   const { admitted } = useClinicQueue();
-  const walkInAction = { label: t('clinic.walkIn.open'), onPress: () => navigation.navigate('WalkIn') };
+  const walkInAction = {
+    label: t('clinic.walkIn.open'),
+    onPress: () => navigation.navigate('WalkIn'),
+  };
 
   return (
     <Screen title={t('clinic.board.title')} subtitle={branch.name} onRefresh={refresh}>

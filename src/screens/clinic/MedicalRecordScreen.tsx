@@ -17,7 +17,10 @@ import type { ScreenProps } from '@/navigation/types';
 import { useRecord, useSyncActions } from '@/sync/hooks';
 import { useIsWideLayout } from '@/theme';
 
-export function MedicalRecordScreen({ navigation, route }: ScreenProps<'MedicalRecord'>): ReactElement {
+export function MedicalRecordScreen({
+  navigation,
+  route,
+}: ScreenProps<'MedicalRecord'>): ReactElement {
   const { t } = useTranslation();
   const { petId } = route.params;
   const isWide = useIsWideLayout();
@@ -43,7 +46,10 @@ export function MedicalRecordScreen({ navigation, route }: ScreenProps<'MedicalR
       <EntryButtons petId={petId} visitId={null} noteKind="note" />
     </>
   );
-  const walkInAction = { label: t('clinic.walkIn.open'), onPress: () => navigation.navigate('WalkIn', { petId }) };
+  const walkInAction = {
+    label: t('clinic.walkIn.open'),
+    onPress: () => navigation.navigate('WalkIn', { petId }),
+  };
   const timeline = (
     <RecordTimeline
       petId={petId}
@@ -60,7 +66,9 @@ export function MedicalRecordScreen({ navigation, route }: ScreenProps<'MedicalR
         <ExportButton
           scope="record"
           pet={pet}
-          loadEntries={async () => buildTimeline(mergeRecordParts(await requestWholeRecord(), local))}
+          loadEntries={async () =>
+            buildTimeline(mergeRecordParts(await requestWholeRecord(), local))
+          }
         />
       }
     >

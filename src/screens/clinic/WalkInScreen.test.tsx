@@ -20,7 +20,9 @@ it('lets a cashier add a pet to the waiting list offline, with its service charg
   fireEvent.press(screen.getByRole('button', { name: 'Add to the waiting list' }));
 
   expect(await screen.findByText('Added to the waiting list')).toBeOnTheScreen();
-  expect(engine.database.view.list('charge')).toMatchObject([{ petId: patient.id, price: 200_000 }]);
+  expect(engine.database.view.list('charge')).toMatchObject([
+    { petId: patient.id, price: 200_000 },
+  ]);
 });
 
 it('leads to the visit that the pet already has', async () => {

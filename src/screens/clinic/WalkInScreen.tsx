@@ -55,9 +55,15 @@ export function WalkInScreen({ navigation, route }: ScreenProps<'WalkIn'>): Reac
   });
 
   const footer = currentVisit ? (
-    <Button label={t('clinic.walkIn.openCurrent')} onPress={() => navigation.replace('Visit', { visitId: currentVisit.id })} />
+    <Button
+      label={t('clinic.walkIn.openCurrent')}
+      onPress={() => navigation.replace('Visit', { visitId: currentVisit.id })}
+    />
   ) : (
-    <Button label={can('examinePets') ? t('clinic.walkIn.start') : t('clinic.walkIn.queue')} onPress={openVisit} />
+    <Button
+      label={can('examinePets') ? t('clinic.walkIn.start') : t('clinic.walkIn.queue')}
+      onPress={openVisit}
+    />
   );
 
   return (

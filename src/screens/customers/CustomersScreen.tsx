@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerDetail } from '@/components/customers/CustomerDetail';
 import { CustomerRow } from '@/components/customers/CustomerRow';
-import { Chip, EmptyState, IconButton, NoMatchState, Row, Screen, SearchField, SplitView, VirtualList } from '@/components/ui';
+import {
+  Chip,
+  EmptyState,
+  IconButton,
+  NoMatchState,
+  Row,
+  Screen,
+  SearchField,
+  SplitView,
+  VirtualList,
+} from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
@@ -38,7 +48,11 @@ export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): React
   };
   const tools = (
     <Row wrap style={{ rowGap: 0 }}>
-      <Chip icon="megaphone-outline" label={t('customers.marketing.title')} onPress={() => navigation.navigate('Marketing')} />
+      <Chip
+        icon="megaphone-outline"
+        label={t('customers.marketing.title')}
+        onPress={() => navigation.navigate('Marketing')}
+      />
       {can('manageBusiness') && (
         <Chip icon="swap-vertical" label={t('imports.title')} onPress={importAction.onPress} />
       )}
@@ -59,10 +73,15 @@ export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): React
   const list = (
     <Screen
       title={t('navigation.destinations.Customers')}
-      subtitle={t('customers.count', { count: customers.length, total: quantity(customers.length) })}
+      subtitle={t('customers.count', {
+        count: customers.length,
+        total: quantity(customers.length),
+      })}
       scroll={false}
       actions={can('manageCustomers') && <IconButton variant="primary" {...addAction} />}
-      toolbar={<SearchField placeholder={t('customers.search')} value={query} onChange={setQuery} />}
+      toolbar={
+        <SearchField placeholder={t('customers.search')} value={query} onChange={setQuery} />
+      }
     >
       <VirtualList
         items={customers}

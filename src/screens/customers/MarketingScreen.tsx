@@ -25,7 +25,11 @@ export function MarketingScreen(): ReactElement {
   const download = useDownload();
   const [filter, setFilter] = useState<SegmentFilter>({});
   const settledFilter = useDebouncedValue(filter);
-  const { data: segment, error, refetch } = useSegment(
+  const {
+    data: segment,
+    error,
+    refetch,
+  } = useSegment(
     isValidSpend(settledFilter) ? settledFilter : { ...settledFilter, spendAbove: undefined },
   );
   const isFiltered = Object.values(filter).some((value) => value !== undefined);
@@ -44,7 +48,12 @@ export function MarketingScreen(): ReactElement {
       subtitle={can('viewAllBranches') ? undefined : t('customers.detail.ownBranches')}
       width="form"
       footer={
-        <OnlineSubmitButton icon="download-outline" label={t('customers.marketing.download')} disabled={!segment?.contactCount || !isValidSpend(filter)} onPress={downloadContacts} />
+        <OnlineSubmitButton
+          icon="download-outline"
+          label={t('customers.marketing.download')}
+          disabled={!segment?.contactCount || !isValidSpend(filter)}
+          onPress={downloadContacts}
+        />
       }
       onRefresh={refetch}
     >

@@ -44,8 +44,15 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
   }
 
   if (result) return <DoneStep result={result} onRestart={restart} />;
-  if (file) return <FileCheck file={file} branchId={branchId} onImported={setResult} onCancel={restart} />;
+  if (file)
+    return <FileCheck file={file} branchId={branchId} onImported={setResult} onCancel={restart} />;
   return (
-    <FileStep kind={kind} branchId={branchId} onKindChange={(nextKind) => navigation.setParams({ kind: nextKind })} onBranchChange={setBranchId} onPickFile={pickFile} />
+    <FileStep
+      kind={kind}
+      branchId={branchId}
+      onKindChange={(nextKind) => navigation.setParams({ kind: nextKind })}
+      onBranchChange={setBranchId}
+      onPickFile={pickFile}
+    />
   );
 }

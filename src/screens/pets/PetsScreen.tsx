@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { PetDetail } from '@/components/pets/PetDetail';
 import { PetRow } from '@/components/pets/PetRow';
-import { EmptyState, IconButton, NoMatchState, Screen, SearchField, SplitView, VirtualList } from '@/components/ui';
+import {
+  EmptyState,
+  IconButton,
+  NoMatchState,
+  Screen,
+  SearchField,
+  SplitView,
+  VirtualList,
+} from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
@@ -49,13 +57,20 @@ export function PetsScreen({ navigation }: ScreenProps<'Pets'>): ReactElement {
       subtitle={t('customers.pet.count', { count: pets.length, total: quantity(pets.length) })}
       scroll={false}
       actions={canAdd && <IconButton variant="primary" {...addAction} />}
-      toolbar={<SearchField placeholder={t('customers.pet.search')} value={query} onChange={setQuery} />}
+      toolbar={
+        <SearchField placeholder={t('customers.pet.search')} value={query} onChange={setQuery} />
+      }
     >
       <VirtualList
         items={pets}
         getKey={(pet) => pet.id}
         renderItem={(pet) => (
-          <PetRow showOwner pet={pet} selected={isWide && pet.id === selectedPet?.id} onPress={() => openPet(pet.id)} />
+          <PetRow
+            showOwner
+            pet={pet}
+            selected={isWide && pet.id === selectedPet?.id}
+            onPress={() => openPet(pet.id)}
+          />
         )}
         empty={empty}
         onRefresh={refresh}

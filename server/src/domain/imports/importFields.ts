@@ -2,14 +2,42 @@ export const IMPORT_KINDS = ['items', 'customers'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export const ITEM_FIELDS = [
-  'id', 'name', 'variant', 'price', 'cost', 'qty', 'minQty', 'sku', 'barcode', 'category', 'unit',
-  'type', 'serviceCategory', 'durationMin', 'archived',
+  'id',
+  'name',
+  'variant',
+  'price',
+  'cost',
+  'qty',
+  'minQty',
+  'sku',
+  'barcode',
+  'category',
+  'unit',
+  'type',
+  'serviceCategory',
+  'durationMin',
+  'archived',
 ] as const;
 export type ItemField = (typeof ITEM_FIELDS)[number];
 
 export const CUSTOMER_FIELDS = [
-  'id', 'name', 'lastName', 'phone', 'email', 'notes', 'noMarketing', 'acceptsMarketing', 'petId',
-  'petName', 'species', 'breed', 'sex', 'birthDate', 'weightKg', 'alerts', 'deceased',
+  'id',
+  'name',
+  'lastName',
+  'phone',
+  'email',
+  'notes',
+  'noMarketing',
+  'acceptsMarketing',
+  'petId',
+  'petName',
+  'species',
+  'breed',
+  'sex',
+  'birthDate',
+  'weightKg',
+  'alerts',
+  'deceased',
 ] as const;
 export type CustomerField = (typeof CUSTOMER_FIELDS)[number];
 
@@ -59,10 +87,29 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The app words each of these for users. */
 export const PROBLEM_CODES = [
-  'missing_column', 'ambiguous_location', 'ambiguous_number', 'ambiguous_date', 'extra_cells',
-  'total_row', 'required', 'too_long', 'invalid_text', 'invalid_number', 'negative_number',
-  'out_of_range', 'too_many_decimals', 'rounded_code', 'invalid_date', 'future_date',
-  'invalid_email', 'unknown_value', 'duplicate_row', 'ambiguous_match', 'sku_taken',
-  'type_differs', 'needs_components', 'owner_only',
+  'missing_column',
+  'ambiguous_location',
+  'ambiguous_number',
+  'ambiguous_date',
+  'extra_cells',
+  'total_row',
+  'required',
+  'too_long',
+  'invalid_text',
+  'invalid_number',
+  'negative_number',
+  'out_of_range',
+  'too_many_decimals',
+  'rounded_code',
+  'invalid_date',
+  'future_date',
+  'invalid_email',
+  'unknown_value',
+  'duplicate_row',
+  'ambiguous_match',
+  'sku_taken',
+  'type_differs',
+  'needs_components',
+  'owner_only',
 ] as const;
 export type ProblemCode = (typeof PROBLEM_CODES)[number];

@@ -49,7 +49,13 @@ function selectTimelineKeys(
        UNION ALL ${selectNewest('visit_notes', 'visit_id IS NULL')}
        UNION ALL ${selectNewest('medical_attachments', 'visit_id IS NULL')}) AS entries
      ORDER BY created_at DESC, id DESC LIMIT $rowCount`,
-    { petId, cursorTime, cursorId, branchIds: getBranchIds(context.actor), rowCount: PAGE_SIZE + 1 },
+    {
+      petId,
+      cursorTime,
+      cursorId,
+      branchIds: getBranchIds(context.actor),
+      rowCount: PAGE_SIZE + 1,
+    },
   );
 }
 

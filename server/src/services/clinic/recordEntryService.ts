@@ -80,7 +80,15 @@ export async function appendLateEdit(
     const note = continuedNote
       ? await continuedNote.update({ text }, { transaction })
       : await VisitNote.create(
-          { ...authorship, petId: visit.petId, visitId: visit.id, kind: 'correction', field, date, text },
+          {
+            ...authorship,
+            petId: visit.petId,
+            visitId: visit.id,
+            kind: 'correction',
+            field,
+            date,
+            text,
+          },
           { transaction },
         );
     trackRecordEntry(context, { type: 'visitNote', id: note.id }, visit);

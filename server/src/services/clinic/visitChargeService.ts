@@ -87,7 +87,10 @@ export async function removeCharge(
   assertVisitStatus(visit, 'open', 'admitted');
   await reverseCharge(context, charge, { reversal: 'cancelled', reason: '', occurredAt });
 
-  const removedCount = await Prescription.destroy({ where: { id, visitId: visit.id }, transaction });
+  const removedCount = await Prescription.destroy({
+    where: { id, visitId: visit.id },
+    transaction,
+  });
   if (removedCount > 0) trackRecordEntry(context, { type: 'prescription', id }, null);
 }
 

@@ -1,6 +1,11 @@
 import { ValidationError } from '../../domain/errors';
 import type { ProblemCode } from '../../domain/imports/importFields';
-import type { ImportOutcome, ImportProblem, ImportQuery, ImportQuestion } from '../../schemas/importSchemas';
+import type {
+  ImportOutcome,
+  ImportProblem,
+  ImportQuery,
+  ImportQuestion,
+} from '../../schemas/importSchemas';
 
 const MAX_ERRORS_IN_REFUSAL = 100;
 

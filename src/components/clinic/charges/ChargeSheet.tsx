@@ -75,7 +75,10 @@ export function ChargeSheet({ mode, visit, pet, onClose }: ChargeSheetProps): Re
     if (mode === 'prescription') {
       await enqueueMutation('prescription.add', { ...charge, dosage });
     } else {
-      await enqueueMutation('charge.add', { ...charge, doctorId: type === 'service' ? doctorId : null });
+      await enqueueMutation('charge.add', {
+        ...charge,
+        doctorId: type === 'service' ? doctorId : null,
+      });
     }
     onClose();
   });
@@ -102,7 +105,9 @@ export function ChargeSheet({ mode, visit, pet, onClose }: ChargeSheetProps): Re
         label={t('common.quantity')}
         suffix={choice?.item.unit}
         warning={
-          qty > stockQty ? t('clinic.charges.exceedsStock', { qty: format.quantity(stockQty) }) : undefined
+          qty > stockQty
+            ? t('clinic.charges.exceedsStock', { qty: format.quantity(stockQty) })
+            : undefined
         }
       />
       {mode === 'prescription' && (

@@ -20,9 +20,9 @@ export function WriteOffSheet({ charge, onClose }: WriteOffSheetProps): ReactEle
   const writeOff = useWriteOffCharge(charge.id);
   const { control, handleSubmit, formState } = useZodForm(writeOffInput, { reason: '' });
   const submit = handleSubmit(async (values) => {
- await writeOff.mutateAsync(values);
- onClose();
-});
+    await writeOff.mutateAsync(values);
+    onClose();
+  });
 
   return (
     <Sheet

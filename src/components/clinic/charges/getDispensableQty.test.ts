@@ -9,7 +9,10 @@ it('limits a compound by its scarcest ingredient', () => {
     { itemId: 'active', qty: 0.1 },
   ];
 
-  const qty = getDispensableQty(buildRecord('item', { type: 'compound', components }), (id) => stock[id] ?? 0);
+  const qty = getDispensableQty(
+    buildRecord('item', { type: 'compound', components }),
+    (id) => stock[id] ?? 0,
+  );
 
   expect(qty).toBe(7);
 });

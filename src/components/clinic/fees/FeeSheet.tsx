@@ -33,7 +33,13 @@ interface FeeSheetProps extends FeeTarget {
   onClose: () => void;
 }
 
-export function FeeSheet({ doctorId, title, services, fees, onClose }: FeeSheetProps): ReactElement {
+export function FeeSheet({
+  doctorId,
+  title,
+  services,
+  fees,
+  onClose,
+}: FeeSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();
@@ -53,14 +59,16 @@ export function FeeSheet({ doctorId, title, services, fees, onClose }: FeeSheetP
   }
 
   const typedRule = feeRuleInput.safeParse({ feeType, value }).data;
-  const earnedFee = service && typedRule && calculateDoctorFee(typedRule, { qty: 1, price: service.price });
+  const earnedFee =
+    service && typedRule && calculateDoctorFee(typedRule, { qty: 1, price: service.price });
   const price = service && format.money(service.price);
   const fieldProps = {
     control,
     name: 'value',
     label: t('clinic.fees.fee'),
     hint: earnedFee ? t('clinic.fees.preview', { fee: format.money(earnedFee), price }) : undefined,
-    warning: earnedFee && earnedFee > service.price ? t('clinic.fees.exceedsPrice', { price }) : undefined,
+    warning:
+      earnedFee && earnedFee > service.price ? t('clinic.fees.exceedsPrice', { price }) : undefined,
   } as const;
 
   return (
@@ -73,7 +81,12 @@ export function FeeSheet({ doctorId, title, services, fees, onClose }: FeeSheetP
         <>
           <OnlineSubmitButton label={t('common.save')} onPress={handleSubmit(saveRule)} />
           {fee && (
-            <Button variant="dangerGhost" label={t('clinic.fees.remove')} disabled={setFees.isPending} onPress={() => saveRule(null)} />
+            <Button
+              variant="dangerGhost"
+              label={t('clinic.fees.remove')}
+              disabled={setFees.isPending}
+              onPress={() => saveRule(null)}
+            />
           )}
         </>
       }
@@ -84,7 +97,11 @@ export function FeeSheet({ doctorId, title, services, fees, onClose }: FeeSheetP
         value={feeType}
         onChange={(type) => reset({ feeType: type, value: null })}
       />
-      {feeType === 'fixed' ? <FormAmountField {...fieldProps} /> : <FormDecimalField {...fieldProps} suffix="%" />}
+      {feeType === 'fixed' ? (
+        <FormAmountField {...fieldProps} />
+      ) : (
+        <FormDecimalField {...fieldProps} suffix="%" />
+      )}
       {!service && fees.length > 0 && (
         <Banner tone="warning" message={t('clinic.fees.replaces', { count: fees.length })} />
       )}

@@ -15,7 +15,12 @@ interface QueueSectionProps<Row> {
   action?: { label: string; onPress: () => void };
 }
 
-export function QueueSection<Row>({ stage, rows, renderRow, action }: QueueSectionProps<Row>): ReactElement {
+export function QueueSection<Row>({
+  stage,
+  rows,
+  renderRow,
+  action,
+}: QueueSectionProps<Row>): ReactElement {
   const { t } = useTranslation();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const name = t(`clinic.stages.${stage}`);
@@ -33,7 +38,12 @@ export function QueueSection<Row>({ stage, rows, renderRow, action }: QueueSecti
         </Card>
       )}
       {rows.length > shownCount && (
-        <Button variant="ghost" size="small" label={t('common.showMore')} onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
+        <Button
+          variant="ghost"
+          size="small"
+          label={t('common.showMore')}
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
       )}
     </Stack>
   );

@@ -28,7 +28,11 @@ export function StayCard({ visit, onOpenExamination }: StayCardProps): ReactElem
   async function changeRoom(roomId: string): Promise<void> {
     const newRoom = choices.find((choice) => choice.value === roomId)?.room;
     if (!newRoom) return;
-    await submitMutation('visit.changeRoom', { id: visit.id, roomId, dailyRate: newRoom.dailyRate });
+    await submitMutation('visit.changeRoom', {
+      id: visit.id,
+      roomId,
+      dailyRate: newRoom.dailyRate,
+    });
     toast.show(t('clinic.stay.moved', { name: newRoom.name }));
   }
 
@@ -49,7 +53,10 @@ export function StayCard({ visit, onOpenExamination }: StayCardProps): ReactElem
           icon="bed-outline"
           tone="clinic"
           title={room?.name ?? t('clinic.stay.room')}
-          subtitle={visit.admittedAt && t('clinic.stay.admittedAt', { time: format.dateTime(visit.admittedAt) })}
+          subtitle={
+            visit.admittedAt &&
+            t('clinic.stay.admittedAt', { time: format.dateTime(visit.admittedAt) })
+          }
           action={can('examinePets') && moveButton}
         />
         <ListRow

@@ -29,7 +29,9 @@ export function EntryButtons({ noteKind, ...subject }: EntryButtonsProps): React
         onPress={() => setIsNoteOpen(true)}
       />
       <AddPhotoButton {...subject} />
-      {isNoteOpen && <NoteSheet {...subject} kind={noteKind} onClose={() => setIsNoteOpen(false)} />}
+      {isNoteOpen && (
+        <NoteSheet {...subject} kind={noteKind} onClose={() => setIsNoteOpen(false)} />
+      )}
     </Row>
   );
 }

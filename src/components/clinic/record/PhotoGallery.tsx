@@ -31,7 +31,12 @@ export function PhotoGallery({
       ))}
       {openPhoto && (
         <Sheet visible title={getLabel(openPhoto)} onClose={() => setOpenPhoto(null)}>
-          <PhotoImage photoUrl={openPhoto.photoUrl} label={getLabel(openPhoto)} contentFit="contain" style={styles.photo} />
+          <PhotoImage
+            photoUrl={openPhoto.photoUrl}
+            label={getLabel(openPhoto)}
+            contentFit="contain"
+            style={styles.photo}
+          />
           <Text variant="caption" tone="muted">
             {wording.getEntryByline(openPhoto)}
           </Text>

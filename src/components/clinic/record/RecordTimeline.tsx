@@ -45,7 +45,11 @@ export function RecordTimeline({
         <>
           {header}
           {timeline.isOffline && (
-            <Banner tone="warning" icon="cloud-offline-outline" message={t('clinic.record.offline')} />
+            <Banner
+              tone="warning"
+              icon="cloud-offline-outline"
+              message={t('clinic.record.offline')}
+            />
           )}
           <ErrorBanner error={timeline.error} onRetry={timeline.refetch} />
         </>

@@ -33,7 +33,9 @@ export function VisitFindings({ content }: { content: VisitContent }): ReactElem
           <Grid columns={2} wideColumns={4}>
             {vitals.map(({ label, value }) => (
               <Stack key={label} gap="none">
-                <Text variant="caption" tone="muted">{label}</Text>
+                <Text variant="caption" tone="muted">
+                  {label}
+                </Text>
                 <Text variant="card">{value}</Text>
               </Stack>
             ))}
@@ -43,13 +45,17 @@ export function VisitFindings({ content }: { content: VisitContent }): ReactElem
       )}
       {wording.listSections(content).map(({ title, lines }) => (
         <Stack key={title} gap="none">
-          <Text variant="caption" tone="muted">{title}</Text>
+          <Text variant="caption" tone="muted">
+            {title}
+          </Text>
           <Text>{lines.join('\n')}</Text>
         </Stack>
       ))}
       {prescriptions.length > 0 && (
         <Stack gap="sm">
-          <Text variant="caption" tone="muted">{t('clinic.record.prescriptions')}</Text>
+          <Text variant="caption" tone="muted">
+            {t('clinic.record.prescriptions')}
+          </Text>
           {prescriptions.map((prescription) => (
             <PrescriptionText key={prescription.id} prescription={prescription} />
           ))}

@@ -22,22 +22,64 @@ export interface RecordDocumentInput {
 type Wordings = Pick<RecordDocumentInput, 'labels' | 'wording'>;
 
 const STYLE = html`<style>
-  @page { margin: 16mm; }
-  body { font: 11pt/1.45 sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
-  header { display: flex; justify-content: space-between; gap: 16pt; border-bottom: 2pt solid ${colors.primary}; padding-bottom: 8pt; }
-  h1, h2, h3, p { margin: 0; }
-  h1 { font-size: 18pt; margin-top: 12pt; }
-  h2 { font-size: 13pt; break-after: avoid; }
-  h3 { font-size: 9pt; margin-top: 8pt; text-transform: uppercase; color: ${colors.textMuted}; break-after: avoid; }
-  p { white-space: pre-wrap; }
-  small { color: ${colors.textMuted}; }
-  article { margin-top: 12pt; padding-top: 12pt; border-top: 1pt solid ${colors.border}; }
-  .alerts { margin-top: 6pt; font-weight: bold; color: ${tones.error.text}; }
+  @page {
+    margin: 16mm;
+  }
+  body {
+    font: 11pt/1.45 sans-serif;
+    color: ${colors.text};
+    overflow-wrap: anywhere;
+  }
+  header {
+    display: flex;
+    justify-content: space-between;
+    gap: 16pt;
+    border-bottom: 2pt solid ${colors.primary};
+    padding-bottom: 8pt;
+  }
+  h1,
+  h2,
+  h3,
+  p {
+    margin: 0;
+  }
+  h1 {
+    font-size: 18pt;
+    margin-top: 12pt;
+  }
+  h2 {
+    font-size: 13pt;
+    break-after: avoid;
+  }
+  h3 {
+    font-size: 9pt;
+    margin-top: 8pt;
+    text-transform: uppercase;
+    color: ${colors.textMuted};
+    break-after: avoid;
+  }
+  p {
+    white-space: pre-wrap;
+  }
+  small {
+    color: ${colors.textMuted};
+  }
+  article {
+    margin-top: 12pt;
+    padding-top: 12pt;
+    border-top: 1pt solid ${colors.border};
+  }
+  .alerts {
+    margin-top: 6pt;
+    font-weight: bold;
+    color: ${tones.error.text};
+  }
 </style>`;
 
 function renderSection(title: string, lines: readonly string[]): Html | null {
   if (lines.length === 0) return null;
-  return html`<h3>${title}</h3>${lines.map((line) => html`<p>${line}</p>`)}`;
+  return html`<h3>${title}</h3>
+    ${lines.map((line) => html`<p>${line}</p>`)}`;
 }
 
 function renderPrescriptions(
@@ -94,7 +136,10 @@ export function buildRecordDocument(input: RecordDocumentInput): HtmlDocument {
       </head>
       <body>
         <header>
-          <div><h2>${input.businessName}</h2><small>${input.businessDetails}</small></div>
+          <div>
+            <h2>${input.businessName}</h2>
+            <small>${input.businessDetails}</small>
+          </div>
           <h2>${input.title}</h2>
         </header>
         <h1>${input.petName}</h1>

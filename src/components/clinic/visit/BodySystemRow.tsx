@@ -42,7 +42,12 @@ export function BodySystemRow({ system, finding, onChange }: BodySystemRowProps)
         <Text flex variant="label">
           {name}
         </Text>
-        <Chip label={t('clinic.exam.normal')} selected={isNormal} disabled={Boolean(finding)} onPress={toggleNormal} />
+        <Chip
+          label={t('clinic.exam.normal')}
+          selected={isNormal}
+          disabled={Boolean(finding)}
+          onPress={toggleNormal}
+        />
         <Chip label={t('clinic.exam.finding')} selected={hasFinding} onPress={openField} />
       </Row>
       {hasFinding && (

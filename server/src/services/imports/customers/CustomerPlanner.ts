@@ -37,14 +37,21 @@ interface CustomerDraft {
   pets: RecordPlan<PetAttributes>[];
 }
 
-function planRecord<Row extends object>(base: Row, isStored: boolean, values: Partial<Row>): RecordPlan<Row> {
+function planRecord<Row extends object>(
+  base: Row,
+  isStored: boolean,
+  values: Partial<Row>,
+): RecordPlan<Row> {
   const changes = pickChanges(base, values);
   const storedAction = hasChanges(changes) ? 'update' : 'unchanged';
   return { action: isStored ? storedAction : 'create', record: { ...base, ...changes } };
 }
 
 /** A customer has a row for each pet. The first value stays, but no note or opt-out is lost. */
-function mergeValues(earlier: Partial<CustomerValues>, later: CustomerValues): Partial<CustomerValues> {
+function mergeValues(
+  earlier: Partial<CustomerValues>,
+  later: CustomerValues,
+): Partial<CustomerValues> {
   const merged = { ...pickChanges({}, later), ...earlier };
   if (later.noMarketing) merged.noMarketing = true;
   if (earlier.notes && later.notes && !earlier.notes.includes(later.notes)) {
@@ -118,7 +125,11 @@ export class CustomerPlanner {
     return match ?? { base, isStored: false, values: {}, pets: [] };
   }
 
-  private planPet({ petId, rowNumber }: CustomerRow, values: PetValues, customerId: string): RecordPlan<PetAttributes> | undefined {
+  private planPet(
+    { petId, rowNumber }: CustomerRow,
+    values: PetValues,
+    customerId: string,
+  ): RecordPlan<PetAttributes> | undefined {
     const key = getPetKey(customerId, values.name);
     const identifiedPet = this.petsById.get(petId ?? '');
     const [stored, rival] = identifiedPet ? [identifiedPet] : (this.petsByKey.get(key) ?? []);
@@ -135,7 +146,12 @@ export class CustomerPlanner {
     }
     this.rowNumbersByPet.set(identity, rowNumber);
 
-    const base = stored ?? { ...PET_DEFAULTS, ...this.createIdentity(), name: values.name, customerId };
+    const base = stored ?? {
+      ...PET_DEFAULTS,
+      ...this.createIdentity(),
+      name: values.name,
+      customerId,
+    };
     return planRecord<PetAttributes>(base, stored !== undefined, { ...values, customerId });
   }
 

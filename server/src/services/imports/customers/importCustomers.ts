@@ -27,7 +27,11 @@ interface ImportPlan {
   preview: CustomerImport;
 }
 
-async function planImport(context: ReadContext, table: Table, query: ImportQuery): Promise<ImportPlan> {
+async function planImport(
+  context: ReadContext,
+  table: Table,
+  query: ImportQuery,
+): Promise<ImportPlan> {
   const { business, actor, now, transaction } = context;
   const problems = new ProblemList();
   const indexes = resolveColumns(table, COLUMN_RULES, query, problems);
@@ -63,12 +67,20 @@ function listChangedRecords<Row>(plans: readonly RecordPlan<Row>[]): Row[] {
   return plans.filter((plan) => plan.action !== 'unchanged').map((plan) => plan.record);
 }
 
-export async function previewCustomers(context: ReadContext, table: Table, query: ImportQuery): Promise<CustomerImport> {
+export async function previewCustomers(
+  context: ReadContext,
+  table: Table,
+  query: ImportQuery,
+): Promise<CustomerImport> {
   const { preview } = await planImport(context, table, query);
   return preview;
 }
 
-export async function importCustomers(context: WriteContext, table: Table, query: ImportQuery): Promise<CustomerImport> {
+export async function importCustomers(
+  context: WriteContext,
+  table: Table,
+  query: ImportQuery,
+): Promise<CustomerImport> {
   const { plans, problems, preview } = await planImport(context, table, query);
   problems.assertImportable(query);
 
@@ -81,7 +93,17 @@ export async function importCustomers(context: WriteContext, table: Table, query
   });
   await Pet.bulkCreate(pets, {
     ...options,
-    updateOnDuplicate: ['customerId', 'name', 'species', 'breed', 'sex', 'birthDate', 'weightKg', 'alerts', 'deceased'],
+    updateOnDuplicate: [
+      'customerId',
+      'name',
+      'species',
+      'breed',
+      'sex',
+      'birthDate',
+      'weightKg',
+      'alerts',
+      'deceased',
+    ],
   });
   customers.forEach(({ id }) => trackChange(context, { type: 'customer', id }));
   pets.forEach(({ id }) => trackChange(context, { type: 'pet', id }));

@@ -13,20 +13,16 @@ export function exportItems(context: ReadContext, branchId: string): AsyncGenera
   const textColumns = (['name', 'sku', 'barcode', 'category', 'unit'] as const).map(
     (field): CsvColumn<StoredItem> => ({ header: headers[field], getValue: (item) => item[field] }),
   );
-  const amountColumns = (['price', 'cost'] as const).map(
-    (field): CsvColumn<StoredItem> => ({
-      header: headers[field],
-      getValue: (item) => formatUnambiguously(toMajorUnits(item[field], currencyExponent)),
-      isNumeric: true,
-    }),
-  );
-  const stockColumns = (['qty', 'minQty'] as const).map(
-    (field): CsvColumn<StoredItem> => ({
-      header: headers[field],
-      getValue: (item) => (isStockedType(item.type) ? formatUnambiguously(item[field]) : null),
-      isNumeric: true,
-    }),
-  );
+  const amountColumns = (['price', 'cost'] as const).map((field): CsvColumn<StoredItem> => ({
+    header: headers[field],
+    getValue: (item) => formatUnambiguously(toMajorUnits(item[field], currencyExponent)),
+    isNumeric: true,
+  }));
+  const stockColumns = (['qty', 'minQty'] as const).map((field): CsvColumn<StoredItem> => ({
+    header: headers[field],
+    getValue: (item) => (isStockedType(item.type) ? formatUnambiguously(item[field]) : null),
+    isNumeric: true,
+  }));
   const columns: CsvColumn<StoredItem>[] = [
     ...textColumns,
     ...amountColumns,

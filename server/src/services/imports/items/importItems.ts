@@ -23,11 +23,28 @@ interface ImportPlan {
   preview: ItemImport;
 }
 
-function toPreviewRow({ row, action, before, changes, stockChanges }: ItemPlan): ItemImport['rows'][number] {
-  return { ...before, ...row, ...changes, name: row.values.name, qty: stockChanges.qty ?? before.qty, action };
+function toPreviewRow({
+  row,
+  action,
+  before,
+  changes,
+  stockChanges,
+}: ItemPlan): ItemImport['rows'][number] {
+  return {
+    ...before,
+    ...row,
+    ...changes,
+    name: row.values.name,
+    qty: stockChanges.qty ?? before.qty,
+    action,
+  };
 }
 
-async function planImport(context: ReadContext, table: Table, query: ItemImportQuery): Promise<ImportPlan> {
+async function planImport(
+  context: ReadContext,
+  table: Table,
+  query: ItemImportQuery,
+): Promise<ImportPlan> {
   const { business, actor } = context;
   const branch = await getActiveBranch(context, query.branch);
   const problems = new ProblemList();
@@ -85,7 +102,11 @@ async function saveItems(context: WriteContext, plans: readonly ItemPlan[]): Pro
 }
 
 /** A first quantity is opening stock. A later one is a count, which posts only the difference. */
-async function saveStock(context: WriteContext, branchId: string, plans: readonly ItemPlan[]): Promise<void> {
+async function saveStock(
+  context: WriteContext,
+  branchId: string,
+  plans: readonly ItemPlan[],
+): Promise<void> {
   const minimums = plans.flatMap(({ before: { id }, stockChanges: { minQty } }) =>
     minQty === undefined ? [] : [{ id, minimumStock: [{ branchId, minQty }] }],
   );
@@ -100,12 +121,20 @@ async function saveStock(context: WriteContext, branchId: string, plans: readonl
   await countStock(context, { branchId }, countedLevels);
 }
 
-export async function previewItems(context: ReadContext, table: Table, query: ItemImportQuery): Promise<ItemImport> {
+export async function previewItems(
+  context: ReadContext,
+  table: Table,
+  query: ItemImportQuery,
+): Promise<ItemImport> {
   const { preview } = await planImport(context, table, query);
   return preview;
 }
 
-export async function importItems(context: WriteContext, table: Table, query: ItemImportQuery): Promise<ItemImport> {
+export async function importItems(
+  context: WriteContext,
+  table: Table,
+  query: ItemImportQuery,
+): Promise<ItemImport> {
   const { plans, problems, preview } = await planImport(context, table, query);
   problems.assertImportable(query);
   await saveItems(context, plans);

@@ -72,7 +72,11 @@ export function matchItems(
       keyRows.forEach((row, index) => {
         const item = candidates[index];
         if (candidates.length > keyRows.length) {
-          problems.add({ rowNumber: row.rowNumber, code: 'ambiguous_match', value: row.values.name });
+          problems.add({
+            rowNumber: row.rowNumber,
+            code: 'ambiguous_match',
+            value: row.values.name,
+          });
         } else if (item) {
           matches.set(row, item);
           matchedItems.add(item);

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { COMPONENT_TYPES, getItemPermission, isStockedType } from '../../../domain/catalog/itemRules';
+import {
+  COMPONENT_TYPES,
+  getItemPermission,
+  isStockedType,
+} from '../../../domain/catalog/itemRules';
 import type { ItemType } from '../../../domain/enums';
 import { LIMITS } from '../../../domain/limits';
 import { hasPermission, type PermissionHolder } from '../../../domain/permissions';

@@ -8,7 +8,17 @@ import iconv from 'iconv-lite';
 
 import { ValidationError } from '../../../domain/errors';
 import type { ImportQuery } from '../../../schemas/importSchemas';
-import { countFilledCells, createFormatError, createRowLimitError, createSizeError, HEADER_SEARCH_ROWS, MAX_COLUMNS, MAX_SHEET_ROWS, type Cell, type SheetRow } from './sheetRows';
+import {
+  countFilledCells,
+  createFormatError,
+  createRowLimitError,
+  createSizeError,
+  HEADER_SEARCH_ROWS,
+  MAX_COLUMNS,
+  MAX_SHEET_ROWS,
+  type Cell,
+  type SheetRow,
+} from './sheetRows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_BYTES = 64 * 1024;

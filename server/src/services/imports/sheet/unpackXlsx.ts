@@ -2,7 +2,13 @@ import { setImmediate } from 'node:timers/promises';
 
 import { Unzip, UnzipInflate } from 'fflate';
 
-import { createFormatError, createRowLimitError, createSizeError, MAX_COLUMNS, MAX_SHEET_ROWS } from './sheetRows';
+import {
+  createFormatError,
+  createRowLimitError,
+  createSizeError,
+  MAX_COLUMNS,
+  MAX_SHEET_ROWS,
+} from './sheetRows';
 
 const MAX_UNPACKED_MEGABYTES = 100;
 const MAX_PARTS = 2_000;
