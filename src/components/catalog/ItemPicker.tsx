@@ -1,6 +1,7 @@
-import { isStockedType } from '@domain/catalog/itemRules';
+import { getItemPermission, isStockedType } from '@domain/catalog/itemRules';
 import type { ItemType } from '@domain/enums';
 import { getStockId } from '@domain/ids';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,13 +52,24 @@ function ItemChoices({
   const { t } = useTranslation();
   const { money } = useFormat();
   const { formatQty, describeItem } = useItemText();
-  const { branch } = useSession();
+  const navigation = useNavigation();
+  const { branch, can } = useSession();
   const stockTable = useTable('stock');
   const [query, setQuery] = useState('');
   const allItems = useRecords('item');
   const isOffered = (item: Item): boolean =>
     !item.archived && types.includes(item.type) && (filter?.(item) ?? true);
   const items = useSearch(allItems, getItemSearchFields, query).filter(isOffered);
+
+  const addableType = types.find((type) => can(getItemPermission(type)));
+  const addAction = addableType && {
+    label: t(`catalog.types.${addableType}.add`),
+    onPress: () => {
+      onClose();
+      // `navigate` would replace the params of a package's or compound's form, which is this route.
+      navigation.dispatch(StackActions.push('ItemForm', { type: addableType }));
+    },
+  };
 
   function selectItem(item: Item): void {
     if (!multiple) onClose();
@@ -120,6 +132,7 @@ function ItemChoices({
               icon="cube-outline"
               title={t('common.noOptions')}
               message={t('catalog.picker.empty')}
+              action={addAction}
             />
           )
         }

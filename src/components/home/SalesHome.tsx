@@ -10,6 +10,7 @@ import { AttentionList } from './AttentionList';
 import { BookingsCard } from './BookingsCard';
 import { HomeColumns } from './HomeColumns';
 import { LowStockTile } from './LowStockTile';
+import { OpeningBalanceBanner } from './OpeningBalanceBanner';
 import { RoomsTile } from './RoomsTile';
 import { SalesCard } from './SalesCard';
 import { SetupSteps } from './SetupSteps';
@@ -37,6 +38,7 @@ export function SalesHome({ branchIds }: HomeScope): ReactElement {
       }
       side={
         <>
+          {can('manageCash') && <OpeningBalanceBanner />}
           <AttentionList branchIds={branchIds} />
           {can('manageBusiness') && <SetupSteps />}
           <Agenda

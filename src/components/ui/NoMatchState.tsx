@@ -16,7 +16,7 @@ export function NoMatchState({ query, onClear }: NoMatchStateProps): ReactElemen
     <EmptyState
       icon="search-outline"
       title={query ? t('common.noMatch.query', { query }) : t('common.noMatch.filters')}
-      message={t('common.noMatch.hint')}
+      message={query ? t('common.noMatch.hint') : t('common.noMatch.filterHint')}
       action={{
         label: query ? t('common.noMatch.showAll') : t('common.clearFilters'),
         variant: 'secondary',

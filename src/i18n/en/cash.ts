@@ -76,6 +76,10 @@ export const messages = {
     from: 'From',
   },
   balance: {
+    missing:
+      "{{branch}}'s first shift opened with {{amount}}, which isn't in your cash balance yet.",
+    confirmTitle: 'Record {{amount}} as the opening balance?',
+    record: 'Record',
     title: 'Opening balance',
     message:
       'What this branch had in the account when you started with Pawtally. It is not income.',

@@ -56,6 +56,7 @@ export const messages = {
     query: 'Nothing matches “{{query}}”',
     filters: 'Nothing matches these filters',
     hint: 'Check the spelling, or try a wider search.',
+    filterHint: 'Change or clear a filter to see more.',
     showAll: 'Show all',
   },
   unsaved: {

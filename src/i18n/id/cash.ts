@@ -78,6 +78,9 @@ export const messages: typeof en.messages = {
     from: 'Dari',
   },
   balance: {
+    missing: 'Shift pertama {{branch}} dibuka dengan {{amount}}, yang belum masuk saldo kas Anda.',
+    confirmTitle: 'Catat {{amount}} sebagai saldo awal?',
+    record: 'Catat',
     title: 'Saldo awal',
     message: 'Isi akun cabang ini saat Anda mulai memakai Pawtally. Ini bukan pemasukan.',
     recorded: 'Akun ini sudah punya saldo awal {{amount}}. Jumlah ini ditambahkan.',

@@ -58,6 +58,7 @@ export const messages: typeof en.messages = {
     query: 'Tidak ada hasil untuk “{{query}}”',
     filters: 'Tidak ada hasil untuk filter ini',
     hint: 'Periksa ejaan, atau perluas pencarian.',
+    filterHint: 'Ubah atau hapus filter untuk melihat lebih banyak.',
     showAll: 'Tampilkan semua',
   },
   unsaved: {

@@ -34,6 +34,17 @@ describe('a new item', () => {
     ]);
   });
 
+  it('offers to add the first service of a package', async () => {
+    const { navigation } = await renderScreen(ItemFormScreen, { params: { type: 'package' } });
+    await pressButton('Add services');
+
+    await pressButton('Add a service');
+
+    expect(navigation.actions).toMatchObject([
+      { type: 'PUSH', payload: { name: 'ItemForm', params: { type: 'service' } } },
+    ]);
+  });
+
   it('needs a name and a price', async () => {
     await renderScreen(ItemFormScreen);
 

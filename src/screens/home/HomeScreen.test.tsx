@@ -45,6 +45,24 @@ it('offers the spreadsheet import during set-up', async () => {
   expect(navigation.actions).toMatchObject([{ payload: { name: 'Import' } }]);
 });
 
+describe("the first shift's opening cash", () => {
+  const shift = [buildRecord('shift', { openingCash: 500_000 })];
+
+  it('is offered to the Owner as the opening balance', async () => {
+    await renderScreen(<HomeScreen />, { records: { shift } });
+
+    expect(screen.getByText(/first shift opened with Rp\s500,000/)).toBeOnTheScreen();
+  });
+
+  it('is not offered once the opening balance is recorded', async () => {
+    const cashEntry = [buildRecord('cashEntry', { cashClass: 'opening_balance', account: 'cash' })];
+
+    await renderScreen(<HomeScreen />, { records: { shift, cashEntry } });
+
+    expect(screen.queryByText(/first shift opened with/)).not.toBeOnTheScreen();
+  });
+});
+
 describe('low stock in all branches', () => {
   const otherBranch = buildRecord('branch', { name: 'Depok' });
 
