@@ -39,6 +39,7 @@ CREATE TABLE stock_movements (
   occurred_at timestamptz NOT NULL
 );
 CREATE INDEX ON stock_movements (item_id, branch_id, occurred_at) INCLUDE (qty, value);
+CREATE INDEX ON stock_movements (item_id, branch_id, id);
 CREATE INDEX ON stock_movements (sale_id) WHERE sale_id IS NOT NULL;
 CREATE INDEX ON stock_movements (sale_line_id) WHERE sale_line_id IS NOT NULL;
 CREATE INDEX ON stock_movements (document_id, item_id) WHERE document_id IS NOT NULL;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { CreationAttributes } from 'sequelize';
 
+import { insertRows } from '../../database/bulkInsert';
 import type { ItemInput } from '../../domain/catalog/itemInputs';
 import { DEFAULT_DURATION_MIN, deriveDepartment } from '../../domain/catalog/itemRules';
 import { groupBy } from '../../domain/groupBy';
@@ -16,7 +17,10 @@ import { refreshPackageDepartments, replaceComponents } from './itemComponents';
 
 type NewItem = ItemInput & { id: string };
 
-function buildItemRow(context: WriteContext, item: NewItem): CreationAttributes<Item> {
+function buildItemRow(
+  context: WriteContext,
+  item: NewItem,
+): CreationAttributes<Item> & { id: string } {
   const isService = item.type === 'service';
   const serviceCategory = isService ? (item.serviceCategory ?? 'other') : null;
   return {
@@ -48,9 +52,10 @@ export async function createItems(
   items.forEach((item) => assertItemWritable(context, item.type, item));
   await assertUniqueSkus(context, items);
 
-  await Item.bulkCreate(
+  await insertRows(
+    context,
+    Item,
     items.map((item) => buildItemRow(context, item)),
-    { returning: false, transaction: context.transaction },
   );
   items.forEach(({ id }) => trackChange(context, { type: 'item', id }));
 

@@ -1,5 +1,6 @@
 import type { Attributes } from 'sequelize';
 
+import { insertRows } from '../../database/bulkInsert';
 import type { ItemChangesInput } from '../../domain/catalog/itemInputs';
 import { deriveDepartment } from '../../domain/catalog/itemRules';
 import { AuditEntry } from '../../models/AuditEntry';
@@ -83,11 +84,7 @@ export async function updateItems(
   await assertUniqueSkus(context, updates);
 
   const items = edits.map((edit) => edit.after);
-  await Item.bulkCreate(items, {
-    updateOnDuplicate: EDITABLE_COLUMNS,
-    returning: false,
-    transaction: context.transaction,
-  });
+  await insertRows(context, Item, items, EDITABLE_COLUMNS);
   items.forEach(({ id }) => trackChange(context, { type: 'item', id }));
 
   await recordPriceChanges(context, edits);

@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
-import type { Model, ModelStatic } from 'sequelize';
 
+import { serializeColumns } from '../../database/bulkInsert';
 import { executeStatement } from '../../database/queries';
 import { sumAmounts } from '../../domain/money';
 import type { BuiltSale, SaleRecord } from '../../domain/sales/buildSale';
@@ -25,13 +25,6 @@ export function trackSale(context: WriteContext, sale: SaleRecord | Sale): void 
     branchId: sale.branchId,
     closedOn: isAwaitingReview(sale) ? null : sale.businessDate,
   });
-}
-
-function serializeColumns(model: ModelStatic<Model>, rows: Record<string, unknown>[]): string {
-  const attributes = Object.entries(model.getAttributes());
-  return JSON.stringify(
-    rows.map((row) => Object.fromEntries(attributes.map(([key, { field }]) => [field, row[key]]))),
-  );
 }
 
 /** Inserts a sale or reversal with its lines and payments in one round trip. */

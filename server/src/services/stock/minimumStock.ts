@@ -1,3 +1,4 @@
+import { insertRows } from '../../database/bulkInsert';
 import { getStockId } from '../../domain/ids';
 import { StockLevel } from '../../models/StockLevel';
 import type { WriteContext } from '../context';
@@ -21,10 +22,5 @@ export async function setMinimumStock(
     await getBranch(context, branchId);
     trackStock(context, branchId, itemId);
   }
-  await StockLevel.bulkCreate(levels, {
-    updateOnDuplicate: ['minQty'],
-    conflictAttributes: ['id'],
-    returning: false,
-    transaction: context.transaction,
-  });
+  await insertRows(context, StockLevel, levels, ['minQty']);
 }

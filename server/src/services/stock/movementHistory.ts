@@ -13,19 +13,33 @@ import { getOwnedRow, resolveBranches } from '../scope';
 
 const PAGE_SIZE = 50;
 
-/** Returns the latest movements with an id below `beforeId`, each with its running level. */
+/**
+ * Returns the latest movements with an id below `beforeId`, each with its running level. Levels are
+ * worked back from the current one, so that older movements are never read.
+ */
 async function selectMovements(
   context: ReadContext,
   parameters: { itemId: string; branchIds: string[]; beforeId: number; limit: number },
 ): Promise<MovementSummary[]> {
   const rows = await selectRows<Omit<MovementSummary, 'occurredAt'> & { occurredAt: Date }>(
     context,
-    `WITH page AS (
-       SELECT *, SUM(qty) OVER postings AS qty_after, SUM(value) OVER postings AS value_after
-       FROM stock_movements
-       WHERE item_id = $itemId AND branch_id = ANY($branchIds::uuid[]) AND id < $beforeId
-       WINDOW postings AS (PARTITION BY branch_id ORDER BY id)
-       ORDER BY id DESC
+    `WITH balances AS MATERIALIZED (
+       SELECT branch_id, levels.qty - later.qty AS qty, levels.value - later.value AS value
+       FROM stock_levels AS levels, LATERAL (
+         SELECT COALESCE(SUM(qty), 0) AS qty, COALESCE(SUM(value), 0) AS value FROM stock_movements
+         WHERE item_id = $itemId AND branch_id = levels.branch_id AND id >= $beforeId
+       ) AS later
+       WHERE item_id = $itemId AND branch_id = ANY($branchIds::uuid[])
+     ), page AS (
+       SELECT latest.*, balances.qty + latest.qty - SUM(latest.qty) OVER postings AS qty_after,
+              balances.value + latest.value - SUM(latest.value) OVER postings AS value_after
+       FROM balances, LATERAL (
+         SELECT * FROM stock_movements
+         WHERE item_id = $itemId AND branch_id = balances.branch_id AND id < $beforeId
+         ORDER BY id DESC LIMIT $limit
+       ) AS latest
+       WINDOW postings AS (PARTITION BY latest.branch_id ORDER BY latest.id DESC)
+       ORDER BY latest.id DESC
        LIMIT $limit
      )
      SELECT page.id, page.item_id AS "itemId", page.branch_id AS "branchId",

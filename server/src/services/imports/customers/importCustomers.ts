@@ -1,3 +1,4 @@
+import { insertRows } from '../../../database/bulkInsert';
 import { toBusinessDate } from '../../../domain/dates';
 import { CUSTOMER_FIELDS, REQUIRED_FIELDS } from '../../../domain/imports/importFields';
 import { Customer } from '../../../models/Customer';
@@ -86,25 +87,24 @@ export async function importCustomers(
 
   const customers = listChangedRecords(plans);
   const pets = listChangedRecords(plans.flatMap((plan) => plan.pets));
-  const options = { returning: false, transaction: context.transaction };
-  await Customer.bulkCreate(customers, {
-    ...options,
-    updateOnDuplicate: ['name', 'phone', 'email', 'notes', 'noMarketing'],
-  });
-  await Pet.bulkCreate(pets, {
-    ...options,
-    updateOnDuplicate: [
-      'customerId',
-      'name',
-      'species',
-      'breed',
-      'sex',
-      'birthDate',
-      'weightKg',
-      'alerts',
-      'deceased',
-    ],
-  });
+  await insertRows(context, Customer, customers, [
+    'name',
+    'phone',
+    'email',
+    'notes',
+    'noMarketing',
+  ]);
+  await insertRows(context, Pet, pets, [
+    'customerId',
+    'name',
+    'species',
+    'breed',
+    'sex',
+    'birthDate',
+    'weightKg',
+    'alerts',
+    'deceased',
+  ]);
   customers.forEach(({ id }) => trackChange(context, { type: 'customer', id }));
   pets.forEach(({ id }) => trackChange(context, { type: 'pet', id }));
   return preview;
