@@ -18,7 +18,7 @@ test('staff', async ({ page, signInAs }) => {
   await findText(page, 'Putri Ayu').click();
   await captureWhenVisible(page, staff.switches.giveDiscounts, 'staff-cashier');
 
-  await page.goBack();
+  await page.goto('./staff');
   await findText(page, 'Dr Sari Anjani').click();
   await captureWhenVisible(page, staff.feesHint, 'staff-doctor');
   await page.getByRole('button', { name: staff.deactivate }).click();

@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useTodayBookings } from '@/components/bookings/bookingHooks';
 import { QueueRow } from '@/components/clinic/home/QueueRow';
 import { useClinicQueue } from '@/components/clinic/home/useClinicQueue';
-import { Grid, ListCard, SectionHeader, Stack, StatTile } from '@/components/ui';
+import { Columns, Grid, ListCard, SectionHeader, Stack, StatTile } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 
 import { Agenda } from './Agenda';
 import { AttentionList } from './AttentionList';
-import { HomeColumns } from './HomeColumns';
 import type { HomeScope } from './useBranchRecords';
 import { WorkloadCard } from './WorkloadCard';
 
@@ -26,7 +25,7 @@ export function DoctorHome({ branchIds }: HomeScope): ReactElement {
   );
 
   return (
-    <HomeColumns
+    <Columns
       main={
         <>
           <WorkloadCard bookings={bookings} />

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useTodayBookings } from '@/components/bookings/bookingHooks';
 import { useRoomOccupancy } from '@/components/rooms/useRoomOccupancy';
-import { Grid, StatTile } from '@/components/ui';
+import { Columns, Grid, StatTile } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 
 import { Agenda } from './Agenda';
 import { AttentionList } from './AttentionList';
-import { HomeColumns } from './HomeColumns';
 import { RoomsTile } from './RoomsTile';
 import type { HomeScope } from './useBranchRecords';
 import { WorkloadCard } from './WorkloadCard';
@@ -23,7 +22,7 @@ export function GroomerHome({ branchIds }: HomeScope): ReactElement {
   const bookings = useTodayBookings().filter((booking) => booking.staffId === staff.id);
 
   return (
-    <HomeColumns
+    <Columns
       main={
         <>
           <WorkloadCard bookings={bookings} />

@@ -3,11 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FittedText, GradientCard, ListCard, ListRow, Stack, Text } from '@/components/ui';
+import { Columns, FittedText, GradientCard, ListCard, ListRow, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/i18n';
 
 import { AttentionList } from './AttentionList';
-import { HomeColumns } from './HomeColumns';
 import { ReorderList } from './ReorderList';
 import { useBranchRecords, type HomeScope } from './useBranchRecords';
 
@@ -18,7 +17,7 @@ export function InventoryHome({ branchIds }: HomeScope): ReactElement {
   const levels = useBranchRecords('stock', branchIds);
 
   return (
-    <HomeColumns
+    <Columns
       main={
         <>
           <GradientCard>

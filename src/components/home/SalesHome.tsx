@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTodayBookings } from '@/components/bookings/bookingHooks';
-import { Grid } from '@/components/ui';
+import { Columns, Grid } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 
 import { Agenda } from './Agenda';
 import { AttentionList } from './AttentionList';
 import { BookingsCard } from './BookingsCard';
-import { HomeColumns } from './HomeColumns';
 import { LowStockTile } from './LowStockTile';
 import { OpeningBalanceBanner } from './OpeningBalanceBanner';
 import { RoomsTile } from './RoomsTile';
@@ -24,7 +23,7 @@ export function SalesHome({ branchIds }: HomeScope): ReactElement {
   const arrivals = useTodayBookings().filter((booking) => booking.status === 'booked');
 
   return (
-    <HomeColumns
+    <Columns
       main={
         <>
           <SalesCard branchIds={branchIds} />
@@ -34,12 +33,12 @@ export function SalesHome({ branchIds }: HomeScope): ReactElement {
             <LowStockTile branchIds={branchIds} />
           </Grid>
           <BookingsCard branchIds={branchIds} />
+          {can('manageCash') && <OpeningBalanceBanner />}
+          <AttentionList branchIds={branchIds} />
         </>
       }
       side={
         <>
-          {can('manageCash') && <OpeningBalanceBanner />}
-          <AttentionList branchIds={branchIds} />
           {can('manageBusiness') && <SetupSteps />}
           <Agenda
             title={t('dashboard.agenda.arrivals', { branch: branch.name })}

@@ -1,7 +1,7 @@
 import { CASHIER_SWITCHES, hasPermission, isPractisingDoctor } from '@domain/permissions';
 import { staffInput } from '@domain/staffInputs';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -29,7 +29,12 @@ import { AccessFields } from './AccessFields';
 import { DeactivationSheet } from './DeactivationSheet';
 import { ROLE_TONES } from './roleTones';
 
-export function StaffEditor({ member }: { member: Staff }): ReactElement {
+interface StaffEditorProps {
+  member: Staff;
+  onDirtyChange?: (isDirty: boolean) => void;
+}
+
+export function StaffEditor({ member, onDirtyChange }: StaffEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
@@ -43,6 +48,7 @@ export function StaffEditor({ member }: { member: Staff }): ReactElement {
   const branchIds = useController({ control, name: 'branchIds' });
   const overrides = useController({ control, name: 'permissionOverrides' }).field;
   useUnsavedChangesGuard(formState.isDirty);
+  useEffect(() => onDirtyChange?.(formState.isDirty), [onDirtyChange, formState.isDirty]);
 
   const save = handleSubmit((values) =>
     updateStaff.mutate(values, {

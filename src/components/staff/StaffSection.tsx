@@ -11,10 +11,11 @@ import { useAccessSummary } from './useAccessSummary';
 interface StaffSectionProps {
   title: string;
   members: Staff[];
+  selectedId?: string;
   onSelect: (staffId: string) => void;
 }
 
-export function StaffSection({ title, members, onSelect }: StaffSectionProps): ReactElement | null {
+export function StaffSection({ title, members, selectedId, onSelect }: StaffSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const { staff } = useSession();
   const summarizeAccess = useAccessSummary();
@@ -36,6 +37,7 @@ export function StaffSection({ title, members, onSelect }: StaffSectionProps): R
             title={member.name}
             subtitle={summarizeAccess(member)}
             trailing={member.id === staff.id ? <Badge label={t('staff.you')} tone="brand" /> : null}
+            selected={member.id === selectedId}
             onPress={() => onSelect(member.id)}
           />
         ))}

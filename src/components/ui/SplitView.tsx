@@ -10,19 +10,21 @@ interface SplitViewProps {
   detail: ReactNode;
   /** The pane that has a fixed width: the list, or a side panel such as the cart. */
   fixedPane?: 'list' | 'detail';
+  /** Keeps `detail` mounted while it is hidden, so that rotating a tablet loses no input. */
+  hasUnsavedChanges?: boolean;
 }
 
 /** True inside the detail pane, whose Screen has no Back button. */
 export const DetailPaneContext = createContext(false);
 
-export function SplitView({ list, detail, fixedPane = 'list' }: SplitViewProps): ReactElement {
+export function SplitView({ list, detail, fixedPane = 'list', hasUnsavedChanges = false }: SplitViewProps): ReactElement {
   const isWide = useIsWideLayout();
 
   return (
     <View style={styles.container}>
       <View style={isWide && fixedPane === 'list' ? styles.fixed : styles.flexible}>{list}</View>
-      {isWide && (
-        <View style={[styles.detail, fixedPane === 'detail' ? styles.fixed : styles.flexible]}>
+      {(isWide || hasUnsavedChanges) && (
+        <View style={[styles.detail, fixedPane === 'detail' ? styles.fixed : styles.flexible, !isWide && styles.hidden]}>
           <DetailPaneContext value>{detail}</DetailPaneContext>
         </View>
       )}
@@ -34,5 +36,6 @@ const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   fixed: { width: sizes.sidePanel, maxWidth: '46%' },
   flexible: { flex: 1 },
+  hidden: { display: 'none' },
   detail: { borderLeftWidth: 1, borderLeftColor: colors.border },
 });

@@ -59,14 +59,14 @@ export const messages = {
     emptyMessage:
       'If the server refuses a sale or a change from one of your devices, it waits for you here.',
     reasons: {
-      staff_deactivated: 'It arrived after this employee was deactivated.',
-      permission_denied: "This employee wasn't allowed to do it.",
+      staff_deactivated: 'It arrived after this staff member was deactivated.',
+      permission_denied: "This staff member wasn't allowed to do it.",
     },
     record: {
       action: 'Record',
       title: 'Record it as entered?',
       message:
-        "It is recorded with your approval, under the employee's name and on the day it happened.",
+        "It is recorded with your approval, under the staff member's name and on the day it happened.",
       done: 'Recorded',
     },
     dismiss: {

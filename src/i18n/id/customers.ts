@@ -25,7 +25,7 @@ export const messages: typeof en.messages = {
     ownBranches: 'Hanya dihitung di cabang Anda',
     figuresAsOf: 'Offline. Angka per {{time}}.',
     figuresOffline: 'Kunjungan dan belanja tampil saat Anda kembali online.',
-    noContact: 'Belum ada telepon atau e-mail',
+    noContact: 'Belum ada telepon atau email',
     noMarketing: 'Tanpa promosi',
     addPet: 'Tambah hewan',
     credits: 'Kuota paket',
@@ -111,7 +111,7 @@ export const messages: typeof en.messages = {
     ofTotal_one: 'dari {{total}} pelanggan',
     ofTotal_other: 'dari {{total}} pelanggan',
     leftOut:
-      'Dilewati: {{withoutContact}} tanpa telepon atau e-mail, {{noMarketing}} bertanda “tanpa promosi”',
+      'Dilewati: {{withoutContact}} tanpa telepon atau email, {{noMarketing}} bertanda “tanpa promosi”',
     datePresets: 'Tanggal umum',
     invalidSpend: 'Isi jumlah, atau kosongkan.',
     preview: 'Belanja terbesar di daftar ini',

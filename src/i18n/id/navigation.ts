@@ -4,7 +4,7 @@ export const messages: typeof en.messages = {
   mainMenu: 'Menu utama',
   switchBranch: 'Ganti cabang',
   signOut: 'Keluar',
-  groups: { daily: 'Kerja harian', records: 'Data', business: 'Bisnis', personal: 'Anda' },
+  groups: { daily: 'Kerja harian', records: 'Data', business: 'Usaha', personal: 'Anda' },
   destinations: {
     Home: 'Beranda',
     Sell: 'Jual',

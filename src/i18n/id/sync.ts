@@ -61,14 +61,14 @@ export const messages: typeof en.messages = {
     emptyMessage:
       'Jika server menolak penjualan atau perubahan dari perangkat Anda, ia menunggu di sini.',
     reasons: {
-      staff_deactivated: 'Masuk setelah karyawan ini dinonaktifkan.',
-      permission_denied: 'Karyawan ini tidak diizinkan melakukannya.',
+      staff_deactivated: 'Masuk setelah staf ini dinonaktifkan.',
+      permission_denied: 'Staf ini tidak diizinkan melakukannya.',
     },
     record: {
       action: 'Catat',
       title: 'Catat sesuai yang dimasukkan?',
       message:
-        'Dicatat dengan persetujuan Anda, atas nama karyawan tersebut dan pada hari kejadiannya.',
+        'Dicatat dengan persetujuan Anda, atas nama staf tersebut dan pada hari kejadiannya.',
       done: 'Sudah dicatat',
     },
     dismiss: {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DownloadSheet } from '@/components/download/DownloadSheet';
 import { useDownload } from '@/components/download/useDownload';
 import { LanguageField } from '@/components/settings/LanguageField';
-import { ListCard, ListRow, Screen, SectionHeader } from '@/components/ui';
+import { Columns, ListCard, ListRow, Screen, SectionHeader } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useFormat } from '@/i18n';
@@ -27,8 +27,8 @@ export function SettingsScreen(): ReactElement {
     rate: format.quantity(business.taxRate),
   });
 
-  return (
-    <Screen title={t('navigation.destinations.Settings')} width="form">
+  const businessSection = (
+<>
       <SectionHeader title={t('settings.sections.business')} />
       <ListCard>
         <ListRow
@@ -64,8 +64,10 @@ export function SettingsScreen(): ReactElement {
           />
         )}
       </ListCard>
-
-      <SectionHeader title={t('settings.sections.records')} />
+</>);
+  const recordsAndDeviceSections = (
+<>
+<SectionHeader title={t('settings.sections.records')} />
       <ListCard>
         <ListRow
           icon="document-text-outline"
@@ -83,6 +85,11 @@ export function SettingsScreen(): ReactElement {
 
       <SectionHeader title={t('settings.sections.device')} />
       <LanguageField />
+</>);
+
+  return (
+<Screen title={t('navigation.destinations.Settings')}>
+<Columns main={businessSection} side={recordsAndDeviceSections} />
       <DownloadSheet download={download} />
     </Screen>
   );

@@ -6,22 +6,39 @@ import { useTranslation } from 'react-i18next';
 import { useInvites } from '@/api/staff';
 import { InviteCard } from '@/components/staff/InviteCard';
 import { InviteSheet } from '@/components/staff/InviteSheet';
+import { StaffEditor } from '@/components/staff/StaffEditor';
 import { StaffSection } from '@/components/staff/StaffSection';
-import { EmptyState, ErrorBanner, IconButton, Screen, SectionHeader, Stack } from '@/components/ui';
-import { useRecords } from '@/sync/hooks';
+import { EmptyState, ErrorBanner, IconButton, Screen, SectionHeader, SplitView, Stack, useConfirmDiscard } from '@/components/ui';
+import { useSession } from '@/contexts/SessionContext';
+import { useRecord, useRecords } from '@/sync/hooks';
+import { useIsWideLayout } from '@/theme';
 
 export function StaffScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { staff } = useSession();
+  const isWide = useIsWideLayout();
+  const confirmDiscard = useConfirmDiscard();
+  const [selectedId, setSelectedId] = useState(staff.id);
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const selectedMember = useRecord('staff', selectedId);
   const [isInviting, setIsInviting] = useState(false);
   const invitesQuery = useInvites();
   const invites = invitesQuery.data ?? [];
   const members = [...useRecords('staff')].sort(compareByName);
 
   const startInvite = (): void => setIsInviting(true);
-  const openMember = (staffId: string): void => navigation.navigate('StaffMember', { staffId });
 
-  return (
+  async function openMember(staffId: string): Promise<void> {
+    if (isWide && staffId === selectedId) return;
+    if (hasUnsavedChanges && !(await confirmDiscard())) return;
+
+    setHasUnsavedChanges(false);
+    setSelectedId(staffId);
+    if (!isWide) navigation.navigate('StaffMember', { staffId });
+  }
+
+  const list = (
     <Screen
       title={t('navigation.destinations.Staff')}
       width="form"
@@ -48,11 +65,13 @@ export function StaffScreen(): ReactElement {
       <StaffSection
         title={t('staff.sections.active')}
         members={members.filter((member) => member.active)}
+        selectedId={isWide ? selectedId : undefined}
         onSelect={openMember}
       />
       <StaffSection
         title={t('staff.sections.deactivated')}
         members={members.filter((member) => !member.active)}
+        selectedId={isWide ? selectedId : undefined}
         onSelect={openMember}
       />
       {members.length === 1 && invites.length === 0 && (
@@ -66,4 +85,8 @@ export function StaffScreen(): ReactElement {
       {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
     </Screen>
   );
+  const detail = selectedMember && (
+    <StaffEditor key={selectedId} member={selectedMember} onDirtyChange={setHasUnsavedChanges} />
+  );
+  return <SplitView list={list} detail={detail} hasUnsavedChanges={hasUnsavedChanges} />;
 }

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Row, Stack } from '@/components/ui';
 import { useIsWideLayout } from '@/theme';
 
+import { Row } from './Row';
+import { Stack } from './Stack';
+
 /** Side by side in the wide layout; on phones `side` follows `main`. */
-export function HomeColumns({ main, side }: { main: ReactNode; side: ReactNode }): ReactElement {
+export function Columns({ main, side }: { main: ReactNode; side: ReactNode }): ReactElement {
   if (!useIsWideLayout()) {
     return (
       <>
