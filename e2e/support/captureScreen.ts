@@ -64,6 +64,8 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     // A sheet below another sheet is out of reach, and react-native-web drops its role.
     .exclude('[aria-modal="true"]:not([role])')
     .options({ resultTypes: ['violations'], iframes: false })
+    // This rule visits every node, and its impact is only moderate.
+    .disableRules('region')
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -25,6 +25,7 @@ export const sizes = {
   dialog: 520,
   formWidth: 680,
   contentWidth: 1200,
+  compactBreakpoint: 360,
   wideBreakpoint: 1024,
 } as const;
 

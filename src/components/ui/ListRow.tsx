@@ -1,7 +1,7 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing, type Tone } from '@/theme';
+import { colors, sizes, spacing, useIsCompactLayout, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -53,6 +53,9 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const inset = use(RowInsetContext);
+  // In a compact row the title needs the width that the chevron would take beside a value.
+  const isCompact = useIsCompactLayout();
+  const showsChevron = chevron && !(isCompact && value);
   const bodyStyle = [
     styles.body,
     { paddingLeft: inset, paddingRight: action ? spacing.sm : inset },
@@ -60,8 +63,8 @@ export function ListRow({
 
   const content = (
     <>
-      <Row gap="md">
-        {icon ? <IconTile icon={icon} tone={tone} round /> : leading}
+      <Row gap={isCompact ? 'sm' : 'md'}>
+        {icon ? <IconTile icon={icon} tone={tone} size={isCompact ? 32 : 40} round /> : leading}
         <View style={styles.columns}>
           <View style={styles.titles}>
             <Text weight="medium" tone={titleTone} numberOfLines={2}>
@@ -87,7 +90,7 @@ export function ListRow({
             {trailing}
           </View>
         </View>
-        {chevron && <Icon name="chevron-forward" size={16} tone="muted" />}
+        {showsChevron && <Icon name="chevron-forward" size={16} tone="muted" />}
       </Row>
       {children}
     </>
