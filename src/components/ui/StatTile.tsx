@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { tones, type Tone } from '@/theme';
+import { tones, useIsCompactLayout, type Tone } from '@/theme';
 
 import { Card } from './Card';
 import { FittedText } from './FittedText';
@@ -32,8 +32,16 @@ export function StatTile({
   badge,
   onPress,
 }: StatTileProps): ReactElement {
+  const padding = useIsCompactLayout() ? 'md' : 'lg';
+
   return (
-    <Card grow gap="xs" onPress={onPress} aria-label={onPress ? undefined : label}>
+    <Card
+      grow
+      gap="xs"
+      padding={padding}
+      onPress={onPress}
+      aria-label={onPress ? undefined : label}
+    >
       <Row wrap gap="xs" justify="space-between" style={{ minHeight: LABEL_ROW_HEIGHT }}>
         <Row style={{ flexShrink: 1 }}>
           {icon && <Icon name={icon} size={16} color={tones[tone].solid} />}
