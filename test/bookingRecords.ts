@@ -23,7 +23,7 @@ export const consultation = buildRecord('item', {
   price: 200_000,
 });
 
-export const fullGroom = buildRecord('item', {
+const fullGroom = buildRecord('item', {
   type: 'service',
   name: 'Full groom',
   serviceCategory: 'groom',

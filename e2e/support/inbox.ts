@@ -37,7 +37,7 @@ export default async function startInbox(): Promise<() => void> {
 }
 
 /** Returns the e-mails sent to `address`, oldest first. */
-export function listEmails(address: string): ReceivedEmail[] {
+function listEmails(address: string): ReceivedEmail[] {
   // The last element is empty, or a line that is still being written.
   const lines = readFileSync(INBOX_PATH, 'utf8').split('\n').slice(0, -1);
   return lines

@@ -50,13 +50,13 @@ export interface PricingContext {
 }
 
 /** Never exceeds `amount`, which may have shrunk since the discount was entered. */
-export function calculateDiscount(discount: Discount | undefined, amount: number): number {
+function calculateDiscount(discount: Discount | undefined, amount: number): number {
   if (!discount) return 0;
   if (discount.type === 'percent') return prorateAmount(amount, discount.value, 100);
   return Math.min(discount.value, amount);
 }
 
-export function sumCreditUse(cart: Cart, creditId: string): number {
+function sumCreditUse(cart: Cart, creditId: string): number {
   const lines = cart.lines.filter((line) => line.packageCreditId === creditId);
   return sumQuantities(lines.map((line) => line.qty));
 }

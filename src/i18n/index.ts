@@ -3,6 +3,6 @@ export { useErrorMessage } from './errorMessage';
 export { FormatProvider, useFormat, type Format } from './FormatProvider';
 export { changeLanguage, i18n, restoreLanguage, useLanguage } from './i18n';
 export { LANGUAGE_NAMES, LANGUAGES, type Language } from './languages';
-export { getCurrencySymbol, type MoneyOptions } from './numberFormat';
+export type { MoneyOptions } from './numberFormat';
 export { parseAmount, parseDecimal } from './parseNumber';
 export { translateCustomIssue, translateIssue } from './validationMessage';

@@ -64,7 +64,7 @@ function prefixSign(text: string, value: number, signed = false): string {
   return signed ? `+${text}` : text;
 }
 
-export function getCurrencySymbol(currency: string): string {
+function getCurrencySymbol(currency: string): string {
   // Hermes on iOS ignores narrowSymbol and would print the code.
   if (currency === 'IDR') {
     return 'Rp';

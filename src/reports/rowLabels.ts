@@ -21,7 +21,7 @@ export function findEnumValue<Value extends string>(
   return values.find((value) => value === key);
 }
 
-export function getNameLabel({ key, label }: LabelledRow, { t }: Translator): string {
+function getNameLabel({ key, label }: LabelledRow, { t }: Translator): string {
   return key === ROUNDING_KEY ? t('reports.figures.rounding') : label;
 }
 
@@ -66,7 +66,7 @@ export function formatHourRange(hour: number): string {
 }
 
 /** The part of the day, week or month that starts at `start` and lies within `period`. */
-export function clipBucket(start: string, interval: Interval, period: Period): Period {
+function clipBucket(start: string, interval: Interval, period: Period): Period {
   const end = getIntervalEnd(start, interval);
   return { from: start < period.from ? period.from : start, to: end > period.to ? period.to : end };
 }

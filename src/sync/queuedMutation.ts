@@ -4,7 +4,7 @@ import type { MutationType, PayloadOf } from '@domain/mutations';
 import type { ReducerContext } from './reducers/reducer';
 
 /** After this many 500s when sent alone, a mutation stops holding up the rest. */
-export const MAX_SERVER_ERROR_COUNT = 5;
+const MAX_SERVER_ERROR_COUNT = 5;
 
 export type MutationState =
   | { status: 'waiting'; serverErrorCount: number }

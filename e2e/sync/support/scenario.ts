@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { Faults, NetworkFault } from './SimulatedTab';
 
 /** The cashier's two tabs on one device, the cashier's phone, and the Owner's phone. */
-export const TAB_COUNT = 4;
+const TAB_COUNT = 4;
 const STEP_COUNT = 36;
 
 export type Step =

@@ -14,7 +14,7 @@ import {
 // bcrypt ignores everything after 72 bytes, so a longer password is refused, not truncated.
 const MAX_PASSWORD_BYTES = 72;
 
-export const newPasswordField = z
+const newPasswordField = z
   .string()
   .min(8)
   .refine(isStorableText, { message: 'password must not contain NUL', params: { rule: 'text' } })

@@ -1,7 +1,7 @@
 export const ROLES = ['owner', 'cashier', 'doctor', 'groomer', 'inventory'] as const;
 export type Role = (typeof ROLES)[number];
 
-export const INVITE_STATUSES = ['pending', 'accepted', 'revoked'] as const;
+const INVITE_STATUSES = ['pending', 'accepted', 'revoked'] as const;
 export type InviteStatus = (typeof INVITE_STATUSES)[number];
 
 export const ITEM_TYPES = ['product', 'service', 'package', 'drug', 'compound'] as const;

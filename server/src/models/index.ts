@@ -6,7 +6,6 @@ import { initBranch } from './Branch';
 import { initBusiness } from './Business';
 import { initCashCategory } from './CashCategory';
 import { initCashEntry } from './CashEntry';
-import { initChange } from './Change';
 import { initCharge } from './Charge';
 import { initCustomer } from './Customer';
 import { initDevice } from './Device';
@@ -46,7 +45,6 @@ export function initModels(sequelize: Sequelize): void {
   initBusiness(sequelize);
   initCashCategory(sequelize);
   initCashEntry(sequelize);
-  initChange(sequelize);
   initCharge(sequelize);
   initCustomer(sequelize);
   initDevice(sequelize);

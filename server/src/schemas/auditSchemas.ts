@@ -2,14 +2,7 @@ import { z } from 'zod';
 
 import { idField } from '../domain/fields';
 
-export const AUDIT_SUBJECT_TYPES = [
-  'business',
-  'branch',
-  'staff',
-  'item',
-  'room',
-  'doctorFee',
-] as const;
+const AUDIT_SUBJECT_TYPES = ['business', 'branch', 'staff', 'item', 'room', 'doctorFee'] as const;
 export type AuditSubjectType = (typeof AUDIT_SUBJECT_TYPES)[number];
 
 export const auditQuery = z.object({

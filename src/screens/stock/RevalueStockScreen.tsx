@@ -1,4 +1,5 @@
-import { multiplyAmount, sumAmounts } from '@domain/money';
+import { sumAmounts } from '@domain/money';
+import { calculateRevaluationChange } from '@domain/stock/costing';
 import { revaluationInput } from '@domain/stock/stockInputs';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
@@ -37,10 +38,9 @@ export function RevalueStockScreen({ route }: ScreenProps<'RevalueStock'>): Reac
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
 
-  const valueChanges = useWatch({ control, name: 'lines' }).map(({ itemId, unitCost }) => {
-    const { qty, value } = getLevel(itemId);
-    return unitCost === null ? 0 : multiplyAmount(toFiniteNumber(unitCost), qty) - value;
-  });
+  const valueChanges = useWatch({ control, name: 'lines' }).map(({ itemId, unitCost }) =>
+    unitCost === null ? 0 : calculateRevaluationChange(getLevel(itemId), toFiniteNumber(unitCost)),
+  );
   const totalChange = money(sumAmounts(valueChanges), { signed: true });
 
   return (

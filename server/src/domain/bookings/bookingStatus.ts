@@ -8,7 +8,7 @@ interface BookingState {
 }
 
 export const ACTIVE_STATUSES: readonly BookingStatus[] = ['booked', 'checked_in', 'in_service'];
-export const ARRIVED_STATUSES: readonly BookingStatus[] = ['checked_in', 'in_service'];
+const ARRIVED_STATUSES: readonly BookingStatus[] = ['checked_in', 'in_service'];
 
 const SERVICE_SEQUENCE: readonly BookingStatus[] = ['booked', 'checked_in', 'in_service', 'done'];
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { amountField, idField, nameField, shortTextField } from '../fields';
 
-export const MAX_ROOM_CAPACITY = 999;
+const MAX_ROOM_CAPACITY = 999;
 
 export const roomFields = z.object({
   name: nameField,

@@ -39,7 +39,7 @@ export function getServiceChargeId(parentId: string): string {
   return deriveId('serviceCharge', parentId);
 }
 
-export function getRoomChargeId(parentId: string, date: string): string {
+function getRoomChargeId(parentId: string, date: string): string {
   return deriveId('roomCharge', parentId, date);
 }
 

@@ -9,7 +9,7 @@ import {
   SALE_STATUSES,
 } from '../enums';
 
-export const saleLineRecord = z
+const saleLineRecord = z
   .object({
     id: z.string(),
     itemType: z.enum(LINE_TYPES),
@@ -29,7 +29,7 @@ export const saleLineRecord = z
   })
   .meta({ id: 'SaleLine' });
 
-export const paymentRecord = z
+const paymentRecord = z
   .object({
     method: z.enum(PAYMENT_METHODS),
     /** What was tendered. */

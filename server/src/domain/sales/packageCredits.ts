@@ -36,7 +36,7 @@ export function buildPackageCredits(
   );
 }
 
-export function getPackageCreditId(saleLineId: string, serviceId: string): string {
+function getPackageCreditId(saleLineId: string, serviceId: string): string {
   return deriveId('packageCredit', saleLineId, serviceId);
 }
 

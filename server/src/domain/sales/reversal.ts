@@ -41,7 +41,7 @@ export function getReversalLineId(reversalId: string, originalLineId: string): s
   return deriveId('reversalLine', reversalId, originalLineId);
 }
 
-export function getReversedQty(sale: SaleWithReversals, lineId: string): number {
+function getReversedQty(sale: SaleWithReversals, lineId: string): number {
   const lines = sale.reversals.flatMap((reversal) => reversal.lines);
   return sumQuantities(
     lines.filter((line) => line.originalLineId === lineId).map((line) => -line.qty),

@@ -5,10 +5,11 @@ import {
   calculateIssue,
   calculateReceipt,
   calculateRevaluation,
-  EMPTY_BALANCE,
   calculateValueAtAverageCost,
   type StockBalance,
 } from './costing';
+
+const EMPTY_BALANCE = { qty: 0, value: 0, lastUnitCost: null };
 
 describe('calculateIssue', () => {
   it('gives the last unit all the value that is left', () => {

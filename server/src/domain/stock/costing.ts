@@ -13,8 +13,6 @@ export interface StockBalance {
   lastUnitCost: number | null;
 }
 
-export const EMPTY_BALANCE: StockBalance = { qty: 0, value: 0, lastUnitCost: null };
-
 export function subtractQty(minuend: number, subtrahend: number): number {
   return sumQuantities([minuend, -subtrahend]);
 }
@@ -63,6 +61,14 @@ export function calculateReceipt(
 /** `balance.qty` must be positive. */
 export function calculateRevaluation(balance: StockBalance, value: number): StockBalance {
   return { qty: balance.qty, value, lastUnitCost: new Big(value).div(balance.qty).toNumber() };
+}
+
+/** Returns how much the value of the stock on hand changes when it is revalued at `unitCost`. */
+export function calculateRevaluationChange(
+  { qty, value }: Pick<StockBalance, 'qty' | 'value'>,
+  unitCost: number,
+): number {
+  return multiplyAmount(unitCost, qty) - value;
 }
 
 /** Values `qty` units that have no cost of their own, such as those that a count finds. */

@@ -18,7 +18,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_START = /^'*[=+\-@\t\r]/;
 
 /** Prefixes an apostrophe to text that a spreadsheet would evaluate. */
-export function addFormulaGuard(text: string): string {
+function addFormulaGuard(text: string): string {
   return FORMULA_START.test(text) ? `'${text}` : text;
 }
 

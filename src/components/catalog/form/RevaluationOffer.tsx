@@ -1,4 +1,5 @@
 import { multiplyAmount, sumAmounts } from '@domain/money';
+import { calculateRevaluationChange } from '@domain/stock/costing';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,9 @@ export function listRevaluableLevels(
   levels: readonly StockLevel[],
   unitCost: number,
 ): StockLevel[] {
-  return levels.filter(({ qty, value }) => qty > 0 && value !== multiplyAmount(unitCost, qty));
+  return levels.filter(
+    (level) => level.qty > 0 && calculateRevaluationChange(level, unitCost) !== 0,
+  );
 }
 
 interface RevaluationOfferProps {
