@@ -4,6 +4,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { notifyManager } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import {
   isValidElement,
@@ -41,6 +42,9 @@ export interface RenderedScreen {
 
 const Stack = createNativeStackNavigator<ParamListBase>();
 const runningEngines: SyncEngine[] = [];
+
+// Queries notify their components from a timer, which is outside any act() of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 afterEach(() => {
   for (const engine of runningEngines.splice(0)) engine.stop();

@@ -94,7 +94,6 @@ export function ItemLines({
       ) : null}
       <ItemPicker
         {...pickerProps}
-        multiple
         visible={isPickerOpen}
         title={addLabel}
         selectedIds={itemIds}

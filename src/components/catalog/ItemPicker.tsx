@@ -34,8 +34,7 @@ export interface ItemPickerProps {
   /** The branch whose stock is shown; by default the active one. */
   branchId?: string;
   selectedIds?: readonly string[];
-  /** Stays open after a selection; `onSelect` also reports a tap on a selected item. */
-  multiple?: boolean;
+  /** Also reports a tap on a selected item. The sheet stays open. */
   onSelect: (item: Item) => void;
   onClose: () => void;
 }
@@ -45,7 +44,6 @@ function ItemChoices({
   filter,
   branchId,
   selectedIds = [],
-  multiple,
   onSelect,
   onClose,
 }: ItemPickerProps): ReactElement {
@@ -71,16 +69,11 @@ function ItemChoices({
     },
   };
 
-  function selectItem(item: Item): void {
-    if (!multiple) onClose();
-    onSelect(item);
-  }
-
   function selectByCode(code: string): void {
     const item = findItemByCode(allItems.filter(isOffered), code);
     if (!item) return;
     setQuery('');
-    if (!multiple || !selectedIds.includes(item.id)) selectItem(item);
+    if (!selectedIds.includes(item.id)) onSelect(item);
   }
 
   function getSubtitle(item: Item): string {
@@ -93,7 +86,7 @@ function ItemChoices({
     const isSelected = selectedIds.includes(item.id);
     return (
       <ListRow
-        role={multiple ? 'checkbox' : 'radio'}
+        role="checkbox"
         aria-checked={isSelected}
         leading={<ItemIcon item={item} />}
         title={item.name}
@@ -106,19 +99,14 @@ function ItemChoices({
             tone={isSelected ? 'brand' : 'muted'}
           />
         }
-        onPress={() => selectItem(item)}
+        onPress={() => onSelect(item)}
       />
     );
   }
 
   return (
     <>
-      <ItemSearchField
-        value={query}
-        onChange={setQuery}
-        onCode={selectByCode}
-        keepFocusOnSubmit={multiple}
-      />
+      <ItemSearchField value={query} onChange={setQuery} onCode={selectByCode} keepFocusOnSubmit />
       <VirtualList
         variant="plain"
         items={items}
@@ -144,7 +132,7 @@ function ItemChoices({
 /** A searchable sheet of unarchived items. It indexes the catalog only while it is open. */
 export function ItemPicker(props: ItemPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { visible, title, multiple, selectedIds = [], onClose } = props;
+  const { visible, title, selectedIds = [], onClose } = props;
   const doneLabel =
     selectedIds.length > 0
       ? t('catalog.picker.done', { count: selectedIds.length })
@@ -155,7 +143,7 @@ export function ItemPicker(props: ItemPickerProps): ReactElement {
       visible={visible}
       title={title}
       scroll={false}
-      footer={multiple && <Button label={doneLabel} onPress={onClose} />}
+      footer={<Button label={doneLabel} onPress={onClose} />}
       onClose={onClose}
     >
       <ItemChoices {...props} />

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { Sheet, Text, UiProvider } from '.';
 
@@ -20,6 +20,12 @@ it('nests a confirmation in the open sheet, as iOS requires', () => {
   const { sheetModal } = dismissEditedSheet();
 
   expect(within(sheetModal).getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('shows a confirmation without a second Modal on iOS', () => {
+  dismissEditedSheet();
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.select({ ios: 1, android: 2 }));
 });
 
 it.each([
