@@ -17,6 +17,9 @@ const photoPath = `/photos/${randomUUID()}`;
 const year = new Date().getUTCFullYear();
 const period = { from: `${year - 1}-12-01`, to: `${year + 1}-01-31` };
 
+// Dropping a database waits for a checkpoint, which is slow on a busy PostgreSQL server.
+jest.setTimeout(300_000);
+
 let server: ServerProcess;
 let token = '';
 let shop: { branchId: string; itemId: string; deviceId: string };
@@ -108,7 +111,7 @@ beforeAll(async () => {
   await rm(directory, { recursive: true });
   server = await startServerProcess(restoredUrl);
   restoredReports = await readReports();
-}, 180_000);
+});
 
 afterAll(async () => {
   await server.stop();
