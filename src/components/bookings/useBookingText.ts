@@ -25,8 +25,11 @@ export function formatHours({ start, end }: Period): string {
 
 export function useStayDatesFormatter(): (period: Period) => string {
   const format = useFormat();
-  return ({ start, end }) =>
-    [start, end].map((time) => format.date(getDatePart(time), 'dayMonth')).join(' – ');
+  return ({ start, end }) => {
+    const startText = format.date(getDatePart(start), 'dayMonth');
+    const endText = format.date(getDatePart(end), 'dayMonth');
+    return getDatePart(start) === getDatePart(end) ? startText : `${startText} – ${endText}`;
+  };
 }
 
 export function useBookingText(booking: Booking): BookingText {

@@ -2,7 +2,7 @@ export const messages = {
   search: 'Search name, SKU or barcode',
   itemType: 'Kind of item',
   unknownCode: 'Nothing for sale matches “{{code}}”',
-  chooseDoctor: 'Which doctor did {{name}}?',
+  chooseDoctor: '{{name}}: which doctor?',
   walkIn: 'Walk-in customer',
   locked: {
     title: 'Selling is open in another tab',

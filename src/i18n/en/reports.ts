@@ -105,6 +105,7 @@ export const messages = {
   },
   rows: {
     balanced: 'Balanced',
+    recordQty: 'Quantity {{qty}}',
     outsideNetSales: 'Not part of net sales',
     breakdown: 'Breakdown',
     change: 'Change',

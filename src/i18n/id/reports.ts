@@ -106,6 +106,7 @@ export const messages: typeof en.messages = {
   },
   rows: {
     balanced: 'Pas',
+    recordQty: 'Jumlah {{qty}}',
     outsideNetSales: 'Di luar penjualan bersih',
     breakdown: 'Perincian',
     change: 'Perubahan',

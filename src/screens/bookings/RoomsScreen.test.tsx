@@ -41,6 +41,14 @@ describe('rooms', () => {
     expect(screen.getByRole('button', { name: 'Check out: Bruno' })).toBeOnTheScreen();
   });
 
+  it('shows one date for a stay that ends on its first day', async () => {
+    const guest = buildStay('2026-03-16', '2026-03-16', { status: 'in_service' });
+
+    await renderScreen(RoomsScreen, { records: buildBookingRecords(guest) });
+
+    expect(screen.getByText(/^16 Mar\s1 night/)).toBeOnTheScreen();
+  });
+
   it('lets hotel staff check an arrival in', async () => {
     const records = buildBookingRecords(buildStay('2026-03-16', '2026-03-18'));
     await renderScreen(RoomsScreen, { role: 'groomer', records });

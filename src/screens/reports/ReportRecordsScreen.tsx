@@ -82,7 +82,9 @@ export function ReportRecordsScreen({ route }: ScreenProps<'ReportRecords'>): Re
         subtitle={description ? `${origin}\n${description}` : origin}
         value={format.amount(amount)}
         valueTone={amount < 0 ? 'error' : 'default'}
-        valueCaption={qty === null ? undefined : `× ${format.quantity(qty)}`}
+        valueCaption={
+          qty === null ? undefined : t('reports.rows.recordQty', { qty: format.quantity(qty) })
+        }
         onPress={getRecordLink(record)}
       />
     );

@@ -39,7 +39,7 @@ export function DoctorCard({ row, query }: { row: ReportRow; query: ReportQuery 
     branchIds.length > 1
       ? t('reports.fees.branches', { count: branchIds.length })
       : getBranchName(branchIds[0]);
-  const payoutBranchId = query.branch === 'all' ? branchIds[0] : query.branch;
+  const payoutBranchId = query.branch === 'all' ? undefined : query.branch;
 
   return (
     <Card grow gap="sm" aria-label={name} style={{ paddingTop: spacing.xs }}>

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { TEST_BRANCH_ID } from '@test/records';
+import { buildRecord, TEST_BRANCH_ID } from '@test/records';
 import { renderScreen } from '@test/renderScreen';
-import { buildDoctorStatement } from '@test/reports';
+import { buildDoctorStatement, FEE_TOTALS } from '@test/reports';
 
 import { DoctorPayoutScreen } from './DoctorPayoutScreen';
 
@@ -41,6 +41,22 @@ it('pays what is owed today from the bank by default', async () => {
       shiftId: null,
     },
   ]);
+});
+
+it('starts with the branch that still owes the doctor', async () => {
+  const owingBranch = buildRecord('branch', { name: 'Tebet' });
+  const settledStatement = buildDoctorStatement({ totals: { ...FEE_TOTALS, closingPayable: 0 } });
+
+  await renderScreen(DoctorPayoutScreen, {
+    params: { doctorId: 'doctor-1' },
+    records: { branch: [buildRecord('branch', { id: TEST_BRANCH_ID }), owingBranch] },
+    routes: {
+      'GET /reports/doctor-fees/statement': ({ query }) =>
+        query.branch === owingBranch.id ? buildDoctorStatement() : settledStatement,
+    },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Branch: Tebet' })).toBeOnTheScreen();
 });
 
 it('warns about paying more than is owed', async () => {

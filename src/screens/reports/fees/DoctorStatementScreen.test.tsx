@@ -32,6 +32,17 @@ it("opens a fee's charge", async () => {
   });
 });
 
+it('leads to the payout while fees are owed', async () => {
+  const { navigation } = await renderStatement();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Record payout' }));
+
+  expect(navigation.actions.at(-1).payload).toMatchObject({
+    name: 'DoctorPayout',
+    params: { doctorId: 'doctor-1' },
+  });
+});
+
 it('prints markup in a name as text', async () => {
   await renderStatement(buildDoctorStatement({ doctorName: '<b>Sari</b> & Co' }));
 

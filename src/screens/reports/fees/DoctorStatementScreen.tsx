@@ -34,16 +34,27 @@ import { useReportFilters } from '@/reports/useReportFilters';
 
 type Statement = Schemas['DoctorStatement'];
 
-export function DoctorStatementScreen({ route }: ScreenProps<'DoctorStatement'>): ReactElement {
+export function DoctorStatementScreen({
+  navigation,
+  route,
+}: ScreenProps<'DoctorStatement'>): ReactElement {
   const { from, to, branch } = useReportFilters();
   const { business } = useSession();
   const getRecordLink = useRecordLink();
-  const result = useDoctorStatement({ from, to, branch, doctorId: route.params.doctorId });
+  const { doctorId } = route.params;
+  const result = useDoctorStatement({ from, to, branch, doctorId });
   // An earlier period's entries must not appear, or print, under this period's heading.
   const statement = result.isPlaceholderData ? undefined : result.data;
   const wording = useWording(statement?.period ?? { from, to });
   const { t, format, period, getBranchName } = wording;
   const branchName = getBranchName(branch);
+
+  function openPayout(): void {
+    navigation.navigate('DoctorPayout', {
+      doctorId,
+      branchId: branch === 'all' ? undefined : branch,
+    });
+  }
 
   function renderActions(data: Statement): ReactElement {
     const buildDocument = () => ({
@@ -92,6 +103,14 @@ export function DoctorStatementScreen({ route }: ScreenProps<'DoctorStatement'>)
               emphasis={line.role === 'total' ? 'strong' : 'normal'}
             />
           ))}
+          {totals.closingPayable > 0 && (
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('reports.payout.title')}
+              onPress={openPayout}
+            />
+          )}
         </Card>
         <SectionHeader title={t('reports.fees.entries')} caption={format.quantity(entryCount)} />
       </>

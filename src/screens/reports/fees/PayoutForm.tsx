@@ -54,11 +54,14 @@ export function PayoutForm({
   const getOwed = (branchId: string) => payables.byBranch[branchId] ?? 0;
   const getSuggestedAmount = (branchId: string) =>
     getOwed(branchId) > 0 ? getOwed(branchId) : null;
-  const initialBranchId = branches.find(({ id }) => id === preferredBranchId)?.id ?? branch.id;
+  const initialBranch =
+    branches.find(({ id }) => id === preferredBranchId) ??
+    branches.find(({ id }) => getOwed(id) > 0) ??
+    branch;
   const { control, handleSubmit, setValue, formState } = useZodForm(payoutForm, {
-    branchId: initialBranchId,
+    branchId: initialBranch.id,
     account: 'bank',
-    amount: getSuggestedAmount(initialBranchId),
+    amount: getSuggestedAmount(initialBranch.id),
     shiftId: null,
     note: '',
   });
