@@ -38,7 +38,7 @@ export function SalesCard({ branchIds }: HomeScope): ReactElement | null {
     : t('dashboard.sales.weekBefore');
 
   return (
-    <GradientCard>
+    <GradientCard gap="md">
       <Stack gap="none" role="group" aria-label={title}>
         <Row wrap gap="xs" justify="space-between">
           <Text variant="label" weight="regular" tone="muted">

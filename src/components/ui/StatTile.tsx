@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { tones, useIsCompactLayout, type Tone } from '@/theme';
 
@@ -18,9 +19,6 @@ interface StatTileProps {
   badge?: ReactNode;
   onPress?: () => void;
 }
-
-// The height of a Badge, so that values align across tiles with and without one.
-const LABEL_ROW_HEIGHT = 22;
 
 export function StatTile({
   label,
@@ -42,7 +40,12 @@ export function StatTile({
       onPress={onPress}
       aria-label={onPress ? undefined : label}
     >
-      <Row wrap gap="xs" justify="space-between" style={{ minHeight: LABEL_ROW_HEIGHT }}>
+      <Row
+        wrap
+        gap="xs"
+        justify="space-between"
+        style={[styles.labelRow, badge ? styles.labelRowWithBadge : null]}
+      >
         <Row style={{ flexShrink: 1 }}>
           {icon && <Icon name={icon} size={16} color={tones[tone].solid} />}
           <Text variant="caption" tone="muted" style={{ flexShrink: 1 }}>
@@ -62,3 +65,10 @@ export function StatTile({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The height of a Badge, so that values align across tiles with and without one.
+  labelRow: { minHeight: 22 },
+  // Takes the spare height, so that values align when only the next tile's badge wraps.
+  labelRowWithBadge: { flexGrow: 1, alignContent: 'flex-start' },
+});

@@ -11,14 +11,14 @@ export const messages: typeof en.messages = {
     shifts: 'Belum ada shift',
   },
   emptyHints: {
-    entries: 'Catat pengeluaran dan pemasukan lain di atas. Penjualan dihitung otomatis.',
+    entries: 'Catat pengeluaran dan pendapatan lain di atas. Penjualan dihitung otomatis.',
     shifts: 'Buka shift di atas untuk memeriksa laci di akhir hari.',
   },
   recentOnly: '{{days}} hari terakhir.',
   olderInReport: '{{days}} hari terakhir. Yang lebih lama ada di laporan arus kas.',
   actions: {
     expense: 'Pengeluaran',
-    income: 'Pemasukan lain',
+    income: 'Pendapatan lain',
     transfer: 'Setor ke bank',
     balance: 'Saldo awal',
   },
@@ -63,7 +63,7 @@ export const messages: typeof en.messages = {
     title: 'Catatan kas',
     titles: {
       expense: 'Catat pengeluaran',
-      income: 'Catat pemasukan lain',
+      income: 'Catat pendapatan lain',
     },
     category: 'Kategori',
     account: 'Akun',
@@ -82,7 +82,7 @@ export const messages: typeof en.messages = {
     confirmTitle: 'Catat {{amount}} sebagai saldo awal?',
     record: 'Catat',
     title: 'Saldo awal',
-    message: 'Isi akun cabang ini saat Anda mulai memakai Pawtally. Ini bukan pemasukan.',
+    message: 'Isi akun cabang ini saat Anda mulai memakai Pawtally. Ini bukan pendapatan.',
     recorded: 'Akun ini sudah punya saldo awal {{amount}}. Jumlah ini ditambahkan.',
   },
   reversal: {

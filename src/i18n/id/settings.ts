@@ -38,11 +38,11 @@ export const messages: typeof en.messages = {
   },
   categories: {
     title: 'Kategori kas',
-    summary: 'Untuk pengeluaran dan pemasukan lain',
+    summary: 'Untuk pengeluaran dan pendapatan lain',
     add: 'Tambah kategori',
     kind: 'Jenis',
     kindHint:
-      'Hanya biaya operasional dan pemasukan lain yang memengaruhi laba. Tidak bisa diubah nanti.',
+      'Hanya biaya operasional dan pendapatan lain yang memengaruhi laba. Tidak bisa diubah nanti.',
     sections: {
       expense: 'Uang keluar',
       income: 'Uang masuk',

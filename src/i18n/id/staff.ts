@@ -40,7 +40,7 @@ export const messages: typeof en.messages = {
   },
   switchHints: {
     giveDiscounts: 'Per baris atau seluruh penjualan.',
-    recordExpenses: 'Termasuk pemasukan lain dan setoran bank.',
+    recordExpenses: 'Termasuk pendapatan lain dan setoran bank.',
     viewSalesReports: 'Tanpa biaya pokok dan nama dokter.',
     exportMarketing: 'Mengunduh telepon dan email pelanggan.',
   },
