@@ -1,8 +1,7 @@
 export const ROLES = ['owner', 'cashier', 'doctor', 'groomer', 'inventory'] as const;
 export type Role = (typeof ROLES)[number];
 
-const INVITE_STATUSES = ['pending', 'accepted', 'revoked'] as const;
-export type InviteStatus = (typeof INVITE_STATUSES)[number];
+export type InviteStatus = 'pending' | 'accepted' | 'revoked';
 
 export const ITEM_TYPES = ['product', 'service', 'package', 'drug', 'compound'] as const;
 export type ItemType = (typeof ITEM_TYPES)[number];
