@@ -2,6 +2,7 @@ import { parseISO, startOfMonth, subHours, subMinutes, subMonths } from 'date-fn
 
 import { executeStatement } from '../../src/database/queries';
 import { listDates, toBusinessDate, toDateString } from '../../src/domain/dates';
+import { Business } from '../../src/models/Business';
 import { Device } from '../../src/models/Device';
 import { Item } from '../../src/models/Item';
 import { User } from '../../src/models/User';
@@ -76,7 +77,13 @@ function scheduleCurrentPatients(demo: Demo, branch: DemoBranch): void {
 async function simulateHistory(context: WriteContext): Promise<void> {
   const today = toBusinessDate(context.now, TIME_ZONE);
   const firstDate = toDateString(startOfMonth(subMonths(parseISO(today), HISTORY_MONTHS)));
-  const simulation = new Simulation(context, toInstant(firstDate, '00:00'));
+  const startTime = toInstant(firstDate, '00:00');
+  // Home reads createdAt to decide whether a device holds the business's whole history.
+  await Business.update(
+    { createdAt: startTime },
+    { where: { id: context.business.id }, transaction: context.transaction },
+  );
+  const simulation = new Simulation(context, startTime);
   const demo = await setUpDemo(simulation, context.actor);
 
   for (const branch of demo.branches) {
