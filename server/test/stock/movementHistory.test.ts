@@ -32,7 +32,10 @@ describe('GET /stock-movements', () => {
 
     const { body } = await business.owner.get(PATH, { itemId, before: firstPage.body.nextCursor });
 
-    expect(body).toMatchObject({ movements: [{ reason: 'opening', qtyAfter: 10, valueAfter: 600_000 }], nextCursor: null });
+    expect(body).toMatchObject({
+      movements: [{ reason: 'opening', qtyAfter: 10, valueAfter: 600_000 }],
+      nextCursor: null,
+    });
   });
 
   it('leaves out branches that the user is not in', async () => {

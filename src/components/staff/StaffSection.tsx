@@ -15,7 +15,12 @@ interface StaffSectionProps {
   onSelect: (staffId: string) => void;
 }
 
-export function StaffSection({ title, members, selectedId, onSelect }: StaffSectionProps): ReactElement | null {
+export function StaffSection({
+  title,
+  members,
+  selectedId,
+  onSelect,
+}: StaffSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const { staff } = useSession();
   const summarizeAccess = useAccessSummary();

@@ -17,14 +17,25 @@ interface SplitViewProps {
 /** True inside the detail pane, whose Screen has no Back button. */
 export const DetailPaneContext = createContext(false);
 
-export function SplitView({ list, detail, fixedPane = 'list', hasUnsavedChanges = false }: SplitViewProps): ReactElement {
+export function SplitView({
+  list,
+  detail,
+  fixedPane = 'list',
+  hasUnsavedChanges = false,
+}: SplitViewProps): ReactElement {
   const isWide = useIsWideLayout();
 
   return (
     <View style={styles.container}>
       <View style={isWide && fixedPane === 'list' ? styles.fixed : styles.flexible}>{list}</View>
       {(isWide || hasUnsavedChanges) && (
-        <View style={[styles.detail, fixedPane === 'detail' ? styles.fixed : styles.flexible, !isWide && styles.hidden]}>
+        <View
+          style={[
+            styles.detail,
+            fixedPane === 'detail' ? styles.fixed : styles.flexible,
+            !isWide && styles.hidden,
+          ]}
+        >
           <DetailPaneContext value>{detail}</DetailPaneContext>
         </View>
       )}

@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactElement {
   });
 
   const businessSection = (
-<>
+    <>
       <SectionHeader title={t('settings.sections.business')} />
       <ListCard>
         <ListRow
@@ -64,10 +64,11 @@ export function SettingsScreen(): ReactElement {
           />
         )}
       </ListCard>
-</>);
+    </>
+  );
   const recordsAndDeviceSections = (
-<>
-<SectionHeader title={t('settings.sections.records')} />
+    <>
+      <SectionHeader title={t('settings.sections.records')} />
       <ListCard>
         <ListRow
           icon="document-text-outline"
@@ -85,11 +86,12 @@ export function SettingsScreen(): ReactElement {
 
       <SectionHeader title={t('settings.sections.device')} />
       <LanguageField />
-</>);
+    </>
+  );
 
   return (
-<Screen title={t('navigation.destinations.Settings')}>
-<Columns main={businessSection} side={recordsAndDeviceSections} />
+    <Screen title={t('navigation.destinations.Settings')}>
+      <Columns main={businessSection} side={recordsAndDeviceSections} />
       <DownloadSheet download={download} />
     </Screen>
   );

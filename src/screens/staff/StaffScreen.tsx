@@ -8,7 +8,16 @@ import { InviteCard } from '@/components/staff/InviteCard';
 import { InviteSheet } from '@/components/staff/InviteSheet';
 import { StaffEditor } from '@/components/staff/StaffEditor';
 import { StaffSection } from '@/components/staff/StaffSection';
-import { EmptyState, ErrorBanner, IconButton, Screen, SectionHeader, SplitView, Stack, useConfirmDiscard } from '@/components/ui';
+import {
+  EmptyState,
+  ErrorBanner,
+  IconButton,
+  Screen,
+  SectionHeader,
+  SplitView,
+  Stack,
+  useConfirmDiscard,
+} from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { useRecord, useRecords } from '@/sync/hooks';
 import { useIsWideLayout } from '@/theme';
