@@ -20,7 +20,7 @@ it('shows what was sold and why it was rejected', async () => {
   await renderScreen(<RejectedWritesScreen />, { records });
 
   expect(screen.getByText('2 × Kibble · Rp 30,000')).toBeOnTheScreen();
-  expect(screen.getByText('It arrived after this employee was deactivated.')).toBeOnTheScreen();
+  expect(screen.getByText('It arrived after this staff member was deactivated.')).toBeOnTheScreen();
 });
 
 it('shows a write whose type and payload it cannot read', async () => {
