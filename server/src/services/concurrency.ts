@@ -11,6 +11,12 @@ const writeLimiter = new KeyedLimiter(2);
 const longPollLimiter = new KeyedLimiter(1);
 const businessReportLimiter = new KeyedLimiter(2);
 const instanceReportLimiter = new KeyedLimiter(6);
+/** Applies while the write load is high. */
+const serialReportLimiter = new KeyedLimiter(1);
+
+const HIGH_WRITES_PER_SECOND = 10;
+/** The start times of the latest writes, oldest first. */
+const latestWriteTimes: number[] = [];
 
 const WRITE_CHECK_INTERVAL_MS = 5;
 const MAX_WRITE_WAIT_MS = 100;
@@ -19,7 +25,15 @@ export function limitWrites<Result>(
   businessId: string,
   write: () => Promise<Result>,
 ): Promise<Result> {
+  latestWriteTimes.push(performance.now());
+  if (latestWriteTimes.length > HIGH_WRITES_PER_SECOND) latestWriteTimes.shift();
   return writeLimiter.run(businessId, write);
+}
+
+/** While this holds, reports run one at a time on one core, which leaves the others to sales. */
+export function isWriteLoadHigh(): boolean {
+  const oldestTime = latestWriteTimes.at(-HIGH_WRITES_PER_SECOND);
+  return oldestTime !== undefined && performance.now() - oldestTime < 1_000;
 }
 
 export function limitLongPolls<Result>(
@@ -33,7 +47,10 @@ export function limitReports<Result>(
   businessId: string,
   read: () => Promise<Result>,
 ): Promise<Result> {
-  return businessReportLimiter.run(businessId, () => instanceReportLimiter.run('all', read));
+  return businessReportLimiter.run(businessId, () => {
+    const limiter = isWriteLoadHigh() ? serialReportLimiter : instanceReportLimiter;
+    return limiter.run('all', read);
+  });
 }
 
 /**

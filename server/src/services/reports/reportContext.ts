@@ -9,6 +9,7 @@ import {
   type Period,
 } from '../../domain/reports/periods';
 import type { ScopeQuery } from '../../schemas/reports/commonReportSchemas';
+import { isWriteLoadHigh } from '../concurrency';
 import type { ActorBranch, ActorContext, ReadContext } from '../context';
 import { resolveBranches } from '../scope';
 import { runReadTransaction } from '../transactions';
@@ -25,9 +26,11 @@ export interface ReportContext extends ReadContext {
 
 // For the transaction only. With PostgreSQL's defaults, compiling a report's query takes longer
 // than it saves, grouping by customer spills to disk, and a large business's rows are read by a
-// scan of the whole table instead of its covering index.
+// scan of the whole table instead of its covering index, with three processes at most.
 const PLANNER_SETTINGS = `
-  SET LOCAL jit = off; SET LOCAL work_mem = '64MB'; SET LOCAL random_page_cost = 1.1`;
+  SET LOCAL jit = off; SET LOCAL work_mem = '64MB'; SET LOCAL random_page_cost = 1.1;
+  SET LOCAL max_parallel_workers_per_gather = 3`;
+const SINGLE_PROCESS_SETTING = 'SET LOCAL max_parallel_workers_per_gather = 0';
 
 /** Returns the instant at which `period` ends in `branch`. */
 function getPeriodEnd(period: Period, branch: ActorBranch): Date {
@@ -48,6 +51,7 @@ export async function runReport<Result>(
   return runReadTransaction(context, async (readContext) => {
     const branches = await resolveBranches(readContext, query.branch);
     await executeStatement(readContext, PLANNER_SETTINGS, {});
+    if (isWriteLoadHigh()) await executeStatement(readContext, SINGLE_PROCESS_SETTING, {});
     const branchEnds = branches.map((branch) => getPeriodEnd(period, branch));
     const parameters = {
       businessId: readContext.business.id,
