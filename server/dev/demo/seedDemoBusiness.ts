@@ -112,7 +112,7 @@ export async function seedDemoBusiness(context: AppContext): Promise<void> {
   const ownerContext = await signInOwner(context);
   if ((await Item.count({ where: { businessId: ownerContext.actor.businessId } })) > 0) return;
 
-  console.log('Creating the demo business. This takes about a minute, once.');
+  console.log('Creating the demo business. This takes a minute or two, once.');
   await runWriteTransaction(ownerContext, simulateHistory);
   await context.database.query('VACUUM ANALYZE');
 }
